@@ -1,0 +1,87 @@
+/** The records of the content package. Every index starts at 0 and is displayed from 1. */
+
+export interface Section {
+  id: string;
+  /** Index in the book. The preface is 0, so a chapter's `order` is its number. */
+  order: number;
+  /** «دیباچه» or «باب اول». */
+  label: string;
+  /** The subject, without the label. */
+  title: string;
+  isFree: boolean;
+  poemIds: string[];
+}
+
+export interface Poem {
+  id: string;
+  sectionId: string;
+  /** Index in the section. */
+  order: number;
+  title: string;
+  coupletIds: string[];
+  audioId: string | null;
+}
+
+/** Half-open UTF-16 offsets. In a couplet they refer to `first + "\n" + second`. */
+export interface TextSpan {
+  start: number;
+  end: number;
+}
+
+export interface WordRef extends TextSpan {
+  glossId: string;
+}
+
+export interface Couplet {
+  id: string;
+  poemId: string;
+  index: number;
+  first: string;
+  second: string;
+  normFirst: string;
+  normSecond: string;
+  /** Sorted by `start`. Each covers whole words of one hemistich, and none overlap. */
+  wordRefs: WordRef[];
+}
+
+export interface GlossEntry {
+  id: string;
+  headword: string;
+  normHeadword: string;
+  /** The alphabet letter that the entry is listed under. */
+  letter: string;
+  meaning: string;
+  normMeaning: string;
+  /** In book order, without duplicates. */
+  coupletIds: string[];
+  /** The other entries with the same spelling, vowel marks aside. */
+  otherSenseIds: string[];
+}
+
+export interface Cue {
+  coupletIndex: number;
+  startMs: number;
+}
+
+export interface AudioTrack {
+  id: string;
+  poemId: string;
+  objectKey: string;
+  bytes: number;
+  durationSec: number;
+  sha256: string;
+  reciter: string;
+  /** Sorted by `startMs`; may be empty. */
+  cues: Cue[];
+}
+
+/** Each collection is in display order. */
+export interface BookPackage {
+  version: number;
+  title: string;
+  sections: Section[];
+  poems: Poem[];
+  couplets: Couplet[];
+  glossEntries: GlossEntry[];
+  audioTracks: AudioTrack[];
+}

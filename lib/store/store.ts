@@ -1,0 +1,14 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** Observable state outside React. Components read it with zustand's `useStore`. */
+export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
+
+/** A store whose state is one value that is replaced whole, never merged. */
+export interface ValueStore<State> extends ReadonlyStore<State> {
+  replaceState(state: State): void;
+}
+
+export function createValueStore<State>(initialState: State): ValueStore<State> {
+  const { setState, ...readonlyStore } = createStore<State>(() => initialState);
+  return { ...readonlyStore, replaceState: (state) => setState(state, true) };
+}
