@@ -1,0 +1,33 @@
+export const STALL_TIMEOUT_MS = 20_000;
+const TICK_MS = 1000;
+
+export interface StallTimer {
+  restart(): void;
+  stop(): void;
+}
+
+/**
+ * Calls `onTimeout` once, `STALL_TIMEOUT_MS` after the last restart. It counts ticks, so time spent
+ * suspended is excluded: one long timeout would fire as the app resumes, ahead of the progress
+ * events of a transfer that continued in the background.
+ */
+export function createStallTimer(onTimeout: () => void): StallTimer {
+  let intervalId: ReturnType<typeof setInterval> | undefined;
+
+  function stop(): void {
+    clearInterval(intervalId);
+  }
+
+  function restart(): void {
+    stop();
+    let elapsedMs = 0;
+    intervalId = setInterval(() => {
+      elapsedMs += TICK_MS;
+      if (elapsedMs < STALL_TIMEOUT_MS) return;
+      stop();
+      onTimeout();
+    }, TICK_MS);
+  }
+
+  return { restart, stop };
+}
