@@ -47,7 +47,9 @@ export function tryRemoveFile(files: AudioFiles, path: string): boolean {
   }
 }
 
-export function classifyHttpError(statusCode: number): DownloadError {
+/** 416 is no error: it answers a resume that starts after the last byte. */
+export function classifyHttpError(statusCode: number): DownloadError | null {
+  if (statusCode === 416) return null;
   return statusCode === 404 ? 'notFound' : 'server';
 }
 
