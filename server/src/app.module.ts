@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { ConfigModule } from '@nestjs/config';
+import { APP_FILTER } from '@nestjs/core';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { AudioModule } from './audio/audio.module.js';
+import { type Environment, environmentConfig } from './config/environment.js';
+import { createDataSourceOptions } from './database/data-source-options.js';
+import { HealthModule } from './health/health.module.js';
+import { NoStoreExceptionFilter } from './http/no-store-exception.filter.js';
+import { ShutdownService } from './http/shutdown.service.js';
+
+@Module({
+  imports: [
+    ConfigModule.forRoot({ isGlobal: true, ignoreEnvFile: true, load: [environmentConfig] }),
+    TypeOrmModule.forRootAsync({
+      inject: [environmentConfig.KEY],
+      useFactory: (environment: Environment) => createDataSourceOptions(environment.DATABASE_URL),
+    }),
+    AudioModule,
+    HealthModule,
+  ],
+  providers: [ShutdownService, { provide: APP_FILTER, useClass: NoStoreExceptionFilter }],
+})
+export class AppModule {}

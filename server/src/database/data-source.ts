@@ -1,0 +1,8 @@
+import { DataSource } from 'typeorm';
+import { DatabaseEnvironment, validateEnvironment } from '../config/environment.js';
+import { createDataSourceOptions } from './data-source-options.js';
+
+const { DATABASE_URL } = validateEnvironment(DatabaseEnvironment, process.env);
+
+/** The data source of the TypeORM CLI. */
+export default new DataSource(createDataSourceOptions(DATABASE_URL));

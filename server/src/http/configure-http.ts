@@ -1,0 +1,20 @@
+import type { NestApplicationOptions } from '@nestjs/common';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+
+/** Node's default of 5 minutes would abort a 100 MB upload on a link slower than 3 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+/** The only request body is an upload, which is streamed to disk. */
+export const APP_OPTIONS: NestApplicationOptions = { bodyParser: false };
+
+export function configureHttp(app: NestExpressApplication): void {
+  app.disable('x-powered-by');
+  // Audio responses carry their sha256 as the ETag, and no other response is cacheable.
+  app.disable('etag');
+  // The audio is public and there are no cookies, so every origin may read it.
+  app.enableCors({
+    methods: ['GET', 'HEAD'],
+    exposedHeaders: ['Accept-Ranges', 'Content-Range', 'ETag'],
+  });
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+}
