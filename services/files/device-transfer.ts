@@ -53,7 +53,7 @@ export function createDeviceTransfer({ url, path, onProgress }: TransferRequest)
 }
 
 /** Every download failure has the same error code, so only the message gives the cause. */
-function classifyTaskError(error: unknown): DownloadError {
+function classifyTaskError(error: unknown): DownloadError | null {
   const message = String(error);
   const statusCode = /\bHTTP (\d{3})\b/.exec(message)?.[1];
   if (statusCode !== undefined) return classifyHttpError(Number(statusCode));
