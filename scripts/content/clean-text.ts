@@ -1,0 +1,26 @@
+/** Prepares text for display: removes stray invisible characters and changes no letter or mark. */
+export function cleanText(text: string): string {
+  const visibleText = removeStrayNonJoiners(removeFormatCharacters(text));
+  return attachIsolatedMarks(collapseWhitespace(visibleText)).normalize('NFC');
+}
+
+/** Removes ZWJ, direction marks and every other format character except ZWNJ. */
+function removeFormatCharacters(text: string): string {
+  return text.replace(/(?!\u200c)\p{Cf}/gu, '');
+}
+
+/** A ZWNJ has an effect only between two letters, and only once. */
+function removeStrayNonJoiners(text: string): string {
+  return text
+    .replace(/\u200c+/g, '\u200c')
+    .replace(/(?<!\p{L}\p{M}*)\u200c|\u200c(?!\p{M}*\p{L})/gu, '');
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** A combining mark between two spaces belongs to the preceding word. */
+function attachIsolatedMarks(text: string): string {
+  return text.replace(/ (\p{M}+)(?= |$)/gu, '$1');
+}

@@ -1,0 +1,58 @@
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { TextDecoder } from 'node:util';
+import type { z } from 'zod';
+import { ContentError } from './content-error';
+
+/** Reads a UTF-8 file, without its BOM and with LF line endings. */
+export function readTextFile(filePath: string): string {
+  const bytes = runFileOperation(filePath, 'Cannot read the file', () => readFileSync(filePath));
+  const text = runFileOperation(filePath, 'Invalid encoding; save the file as UTF-8', () =>
+    new TextDecoder('utf-8', { fatal: true }).decode(bytes),
+  );
+  return text.replace(/\r\n?/g, '\n');
+}
+
+export function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Value {
+  const text = readTextFile(filePath);
+  const json: unknown = runFileOperation(filePath, 'Invalid JSON', () => JSON.parse(text));
+  const result = schema.safeParse(json);
+  if (result.success) return result.data;
+  throw new ContentError(
+    result.error.issues.map((issue) => ({
+      location: filePath,
+      message: `${issue.path.join('.') || 'Top level'}: ${issue.message}`,
+    })),
+  );
+}
+
+/** Replaces the file atomically: a reader sees the previous content or the new, never a part. */
+export function writeJsonFile(filePath: string, value: unknown, indentWidth = 0): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  try {
+    writeFileSync(temporaryPath, `${JSON.stringify(value, null, indentWidth)}\n`, { flush: true });
+    renameSync(temporaryPath, filePath);
+  } finally {
+    rmSync(temporaryPath, { force: true });
+  }
+}
+
+/** Lists the files with `extension`, in either case, at any depth: sorted, relative, with "/". */
+export function listFiles(directory: string, extension: string): string[] {
+  const relativePaths = runFileOperation(directory, 'Cannot read the directory', () =>
+    readdirSync(directory, { recursive: true, encoding: 'utf8' }),
+  );
+  return relativePaths
+    .filter((relativePath) => path.extname(relativePath).toLowerCase() === extension)
+    .map((relativePath) => relativePath.replaceAll(path.sep, '/'))
+    .sort();
+}
+
+function runFileOperation<Value>(location: string, failure: string, operation: () => Value): Value {
+  try {
+    return operation();
+  } catch (error) {
+    throw new ContentError([{ location, message: `${failure} (${(error as Error).message})` }]);
+  }
+}
