@@ -1,0 +1,72 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import type { Poem } from '@/lib/book/book-package';
+import { type ContentProblem, findDuplicateIds } from '@/scripts/content/content-error';
+
+const AUDIO_EXTENSION_PATTERN = /\.(mp3|m4a|wav)$/i;
+const CUE_EXTENSION_PATTERN = /\.xml$/i;
+const POEM_NUMBER_PATTERN = /^p?(\d+)/i;
+
+export interface RecordingFiles {
+  poem: Poem;
+  audioPath: string;
+  cuePath: string | undefined;
+}
+
+/** Pairs each audio file with its poem and its cue file. Unusable names go to `problems`. */
+export function findRecordingFiles(
+  directory: string,
+  poems: Poem[],
+  problems: ContentProblem[],
+): RecordingFiles[] {
+  const filePaths = listVisibleFiles(directory);
+  const audioPaths = filePaths.filter((filePath) => AUDIO_EXTENSION_PATTERN.test(filePath));
+  const cuePaths = filePaths.filter((filePath) => CUE_EXTENSION_PATTERN.test(filePath));
+  if (audioPaths.length === 0) {
+    problems.push({ location: directory, message: 'The directory has no MP3, M4A or WAV file' });
+  }
+
+  const recordingFiles: RecordingFiles[] = [];
+  for (const location of filePaths) {
+    const poemId = parsePoemId(location);
+    const poem = poems.find(({ id }) => id === poemId);
+    if (cuePaths.includes(location)) {
+      if (findSameName(location, audioPaths)) continue;
+      problems.push({ location, message: 'No audio file has the name of this cue file' });
+    } else if (!audioPaths.includes(location)) {
+      if (poem) problems.push({ location, message: 'Expected the extension .mp3, .m4a or .wav' });
+    } else if (poem) {
+      recordingFiles.push({ poem, audioPath: location, cuePath: findSameName(location, cuePaths) });
+    } else {
+      const message = poemId ? `Unknown poemId ${poemId}` : 'The name must start with a poem id';
+      problems.push({ location, message });
+    }
+  }
+
+  const records = recordingFiles.map(({ poem, audioPath }) => ({
+    poemId: poem.id,
+    location: audioPath,
+  }));
+  problems.push(...findDuplicateIds(records, 'poemId'));
+  return recordingFiles;
+}
+
+function listVisibleFiles(directory: string): string[] {
+  return readdirSync(directory, { withFileTypes: true })
+    .filter((entry) => !entry.isDirectory() && !entry.name.startsWith('.'))
+    .map((entry) => path.join(directory, entry.name))
+    .sort();
+}
+
+function parsePoemId(filePath: string): string | undefined {
+  const poemNumber = POEM_NUMBER_PATTERN.exec(path.basename(filePath))?.[1];
+  return poemNumber && `p${poemNumber}`;
+}
+
+/** Compares names without their extension, ignoring case. */
+function findSameName(filePath: string, candidatePaths: string[]): string | undefined {
+  const expectedName = path.parse(filePath).name.toLowerCase();
+  return candidatePaths.find(
+    (candidate) => path.parse(candidate).name.toLowerCase() === expectedName,
+  );
+}
