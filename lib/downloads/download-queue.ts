@@ -66,9 +66,10 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
     const canRun =
       isStarted && isTransferAllowed(connection.getState(), settings.getState().wifiOnly);
     const scheduled = canRun ? startQueuedDownloads(downloads) : requeueRunningDownloads(downloads);
-    if (hasSameRecords(store.getState(), scheduled)) return;
-    replaceState(indexDownloads(scheduled));
-    records.replaceState(listDownloads());
+    if (!hasSameRecords(store.getState(), scheduled)) {
+      replaceState(indexDownloads(scheduled));
+      records.replaceState(listDownloads());
+    }
     synchronizeJobs();
   }
 
@@ -153,7 +154,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
    * this event. Both orders lead back to the queue.
    */
   function handleConnectionChange(): void {
-    commitDownloads(requeueNetworkFailures(requeueRunningDownloads(listDownloads())));
+    for (const job of jobs.values()) job.suspend();
+    commitDownloads(requeueNetworkFailures(listDownloads()));
   }
 
   function start(): () => void {

@@ -1,6 +1,6 @@
 import { changeDownloadState, type Download } from './download';
 
-export const MAX_RUNNING_DOWNLOADS = 2;
+const MAX_RUNNING_DOWNLOADS = 2;
 
 /** Starts the earliest queued downloads, up to `MAX_RUNNING_DOWNLOADS` running in all. */
 export function startQueuedDownloads(downloads: Download[]): Download[] {

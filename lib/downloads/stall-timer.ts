@@ -1,4 +1,4 @@
-export const STALL_TIMEOUT_MS = 20_000;
+const STALL_TIMEOUT_MS = 20_000;
 const TICK_MS = 1000;
 
 export interface StallTimer {

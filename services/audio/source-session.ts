@@ -16,6 +16,7 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
   let phase: 'loading' | 'ready' | 'failed' | 'closed' = 'loading';
   let { positionMs: startPositionMs, rate } = request;
   let shouldPlay = true;
+  let reportedStatus: PlayerUpdate['status'] = 'buffering';
   let pendingSeekCount = 0;
 
   async function reportError(): Promise<void> {
@@ -60,11 +61,11 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
 
   function getUpdateStatus(event: AudioStatus): PlayerUpdate['status'] {
     if (event.didJustFinish) return 'ended';
-    if (event.isBuffering) return shouldPlay ? 'buffering' : 'paused';
     // An event that contradicts the last command either predates it or comes from the lock screen
-    // or an interruption. The live property decides.
-    const isPlaying = event.playing === shouldPlay ? shouldPlay : player.playing;
-    return isPlaying ? 'playing' : 'paused';
+    // or an interruption. The live properties decide.
+    const { playing, isBuffering } = event.playing === shouldPlay ? event : player;
+    if (isBuffering) return shouldPlay ? 'buffering' : 'paused';
+    return playing ? 'playing' : 'paused';
   }
 
   function reportUpdate(event: AudioStatus): void {
@@ -72,8 +73,9 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
     shouldPlay = status === 'playing' || status === 'buffering';
     // Android stays in play mode at the end, so a later seek would start playback.
     if (status === 'ended') player.pause();
-    // iOS resumes at rate 1 after an interruption.
-    if (status === 'playing' && event.playbackRate !== rate) applyRate();
+    // A resume that bypasses `play` loses the rate on iOS and the audio focus on Android.
+    if (status === 'playing' && reportedStatus !== 'playing') playWhenReady();
+    reportedStatus = status;
     request.onUpdate({ status, positionMs: Math.round(event.currentTime * 1000) });
   }
 
