@@ -1,0 +1,39 @@
+import { type BookFont, type FontFamily, NASTALIQ_FONT } from './fonts';
+
+export interface TypeStyle {
+  fontFamily: FontFamily;
+  fontSize: number;
+  lineHeight: number;
+  paddingHorizontal?: number;
+}
+
+export const TEXT_VARIANTS = {
+  caption: createInterfaceStyle('Vazirmatn_400Regular', 12),
+  captionStrong: createInterfaceStyle('Vazirmatn_500Medium', 12),
+  detail: createInterfaceStyle('Vazirmatn_400Regular', 14),
+  label: createInterfaceStyle('Vazirmatn_500Medium', 14),
+  body: createInterfaceStyle('Vazirmatn_400Regular', 16),
+  bodyStrong: createInterfaceStyle('Vazirmatn_500Medium', 16),
+  title: createInterfaceStyle('Vazirmatn_700Bold', 18),
+  headline: createInterfaceStyle('Vazirmatn_700Bold', 20),
+  display: createInterfaceStyle('Vazirmatn_700Bold', 24),
+  poemTitle: createBookStyle(NASTALIQ_FONT, 24),
+  bookTitle: createBookStyle(NASTALIQ_FONT, 36),
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Returns the style of `font` at the nominal `size`, before the font's own scale. */
+export function createBookStyle(font: BookFont, size: number): TypeStyle {
+  const fontSize = size * font.scale;
+  return {
+    fontFamily: font.family,
+    fontSize,
+    lineHeight: Math.ceil(fontSize * font.lineHeight),
+    paddingHorizontal: fontSize * (font.sidePadding ?? 0),
+  };
+}
+
+function createInterfaceStyle(fontFamily: FontFamily, fontSize: number): TypeStyle {
+  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.6) };
+}
