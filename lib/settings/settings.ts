@@ -6,21 +6,27 @@ export const FONT_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7] as const;
 export const MIN_FONT_SIZE = 14;
 export const MAX_FONT_SIZE = 28;
 
-/** An invalid field falls back to its default and leaves the other fields intact. */
 export const settingsSchema = z.object({
-  theme: z.enum(THEME_PREFERENCES).catch('system'),
-  verseFont: z.literal(FONT_INDEXES).catch(0),
-  meaningFont: z.literal(FONT_INDEXES).catch(6),
-  fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE).catch(16),
-  wifiOnly: z.boolean().catch(true),
-  playbackRate: z.literal(PLAYBACK_RATES).catch(1),
+  theme: z.enum(THEME_PREFERENCES),
+  verseFont: z.literal(FONT_INDEXES),
+  meaningFont: z.literal(FONT_INDEXES),
+  fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE),
+  wifiOnly: z.boolean(),
+  playbackRate: z.literal(PLAYBACK_RATES),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type FontIndex = Settings['verseFont'];
 export type PlaybackRate = Settings['playbackRate'];
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+export const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  verseFont: 0,
+  meaningFont: 6,
+  fontSize: 16,
+  wifiOnly: true,
+  playbackRate: 1,
+};
 
 /** Returns the next faster rate, or the slowest after the fastest. */
 export function getNextPlaybackRate(rate: PlaybackRate): PlaybackRate {

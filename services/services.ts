@@ -1,0 +1,31 @@
+import type { Billing } from '@/lib/billing/billing';
+import type { AudioFiles } from '@/lib/downloads/audio-files';
+import type { Connection } from '@/lib/network/connection';
+import type { AudioPlayer } from '@/lib/playback/audio-player';
+import type { ReadonlyStore } from '@/lib/store/store';
+import { createDeviceAudioPlayer } from './audio/device-audio-player';
+import { createDeviceAudioFiles } from './files/device-audio-files';
+import { createConnectionStore } from './network/connection-store';
+import { deviceSharing, type Sharing } from './sharing/sharing';
+
+/** Everything that differs between release, development and tests. An entry point supplies it. */
+export interface Services {
+  billing: Billing;
+  /** The base address of the media store. */
+  mediaUrl: string;
+  sharing: Sharing;
+  connection: ReadonlyStore<Connection>;
+  audioPlayer: AudioPlayer;
+  audioFiles: AudioFiles;
+}
+
+export function createDeviceServices(billing: Billing, mediaUrl: string): Services {
+  return {
+    billing,
+    mediaUrl,
+    sharing: deviceSharing,
+    connection: createConnectionStore(),
+    audioPlayer: createDeviceAudioPlayer(),
+    audioFiles: createDeviceAudioFiles(),
+  };
+}

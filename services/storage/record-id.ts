@@ -1,0 +1,1 @@
+export { randomUUID as createRecordId } from 'expo-crypto';
