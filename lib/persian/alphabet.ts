@@ -1,6 +1,4 @@
-import { normalizeText, splitWords } from './normalize';
-
-const ALPHABET = [...'ابپتثجچحخدذرزژسشصضطظعغفقکگلمنوهی'];
+import { ALPHABET, normalizeText, splitWords } from './normalize';
 
 /** A space sorts first, so a phrase directly follows its first word. */
 const COLLATION_ORDER = [' ', 'آ', ...ALPHABET];
@@ -8,7 +6,7 @@ const COLLATION_ORDER = [' ', 'آ', ...ALPHABET];
 /** Returns the letter that `text` is listed under (ا for آ), unless it starts with no such letter. */
 export function findInitialLetter(text: string): string | undefined {
   const normText = normalizeText(text);
-  return ALPHABET.find((letter) => normText.startsWith(letter));
+  return [...ALPHABET].find((letter) => normText.startsWith(letter));
 }
 
 /** Returns a key whose code unit order is Persian alphabetical order, marks and ZWNJ ignored. */

@@ -1,5 +1,6 @@
 import type { TextSpan } from '@/lib/book/book-package';
 
+export const ALPHABET = 'ابپتثجچحخدذرزژسشصضطظعغفقکگلمنوهی';
 export const ZWNJ = '\u200c';
 
 /** A word's offsets in the original text, with its normalized form. */
@@ -9,6 +10,8 @@ export interface Word extends TextSpan {
 
 /** Whitespace, punctuation and symbols separate words. Marks and a ZWNJ are inside a word. */
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}\p{Cf}]*/gu;
+
+const PLAIN_WORD_PATTERN = new RegExp(`^[${ALPHABET}]+$`);
 
 /** Combining marks, format characters other than ZWNJ, and tatweel. */
 const IGNORED_PATTERN = /[^\p{L}\p{N}\u200c]|\u0640/gu;
@@ -24,7 +27,7 @@ export function normalizeText(text: string): string {
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
   for (const { 0: word, index: start } of text.matchAll(WORD_PATTERN)) {
-    const normText = trimNonJoiners(foldLetterVariants(normalizeCharacters(word)));
+    const normText = normalizeWord(word);
     if (normText !== '') words.push({ start, end: start + word.length, normText });
   }
   return words;
@@ -41,6 +44,12 @@ export function removeSeparators(normText: string): string {
 /** Returns only the letters of `text`. Unlike `normalizeText`, it keeps آ, ة and hamza distinct. */
 export function getSpelling(text: string): string {
   return removeSeparators(normalizeCharacters(text));
+}
+
+function normalizeWord(word: string): string {
+  // No rule changes a word of plain letters, and highlighting normalizes every rendered word.
+  if (PLAIN_WORD_PATTERN.test(word)) return word;
+  return trimNonJoiners(foldLetterVariants(normalizeCharacters(word)));
 }
 
 function normalizeCharacters(text: string): string {

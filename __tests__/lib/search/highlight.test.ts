@@ -1,0 +1,98 @@
+import { assert, nat, pre, property, tuple } from 'fast-check';
+import { createBookFromCouplets } from '@/__tests__/support/books';
+import { PROPERTY_OPTIONS, persianText } from '@/__tests__/support/persian-arbitraries';
+import type { TextSpan } from '@/lib/book/book-package';
+import { normalizeText, splitWords } from '@/lib/persian/normalize';
+import {
+  findCoupletHighlights,
+  findNearHighlights,
+  findTextHighlights,
+} from '@/lib/search/highlight';
+
+function createCouplet(first: string, second: string) {
+  const [couplet] = createBookFromCouplets([[[first, second]]]).couplets;
+  return { couplet, text: `${couplet.first}\n${couplet.second}` };
+}
+
+function sliceSpans(text: string, spans: TextSpan[]) {
+  return spans.map(({ start, end }) => text.slice(start, end));
+}
+
+const example = createCouplet('«کوزه\u200cگر» به آسمانِ بلند', 'نگاه کرد، و کوزه ساخت');
+
+/** A random couplet, with a substring of it as the query. */
+const searchedCouplet = tuple(persianText, persianText, nat(30), nat(20)).map(
+  ([first, second, start, length]) => {
+    const { couplet, text } = createCouplet(first, second);
+    return { couplet, text, query: text.slice(start, start + length) };
+  },
+);
+
+test.each([
+  ['extends a match to the whole word and its marks', 'اسما', ['آسمانِ']],
+  ['marks every match, with a ZWNJ inside its word', 'کوزه', ['کوزه\u200cگر', 'کوزه']],
+  ['returns one span for a phrase', 'کرد و کوزه', ['کرد، و کوزه']],
+  ['splits a match at the end of the first hemistich', 'بلند نگاه', ['بلند', 'نگاه']],
+  ['marks both words for a joined ب', 'باسمان', ['به آسمانِ']],
+  ['returns no span without a match', 'دریا', []],
+  ['returns no span for punctuation', '«', []],
+])('findCoupletHighlights %s', (_, query, expectedTexts) => {
+  expect(sliceSpans(example.text, findCoupletHighlights(example.couplet, query))).toEqual(
+    expectedTexts,
+  );
+});
+
+test('findCoupletHighlights marks both hemistichs of a couplet that the query quotes', () => {
+  const { couplet, text } = createCouplet('ابر بارید', 'جوی پر شد');
+  const spans = findCoupletHighlights(couplet, 'ابر بارید / جوی پر شد\nدیباچه، شعر ۱');
+  expect(sliceSpans(text, spans)).toEqual(['ابر بارید', 'جوی پر شد']);
+});
+
+test('findNearHighlights marks the query words that the couplet contains', () => {
+  const spans = findNearHighlights(example.couplet, 'به آسمان کبود نگاه کرد');
+  expect(sliceSpans(example.text, spans)).toEqual(['به آسمانِ', 'نگاه کرد']);
+});
+
+test('findTextHighlights returns offsets into the displayed text', () => {
+  expect(findTextHighlights('زَخمی، آزرده', 'ازر')).toEqual([{ start: 7, end: 12 }]);
+});
+
+describe.each([
+  ['findCoupletHighlights', findCoupletHighlights],
+  ['findNearHighlights', findNearHighlights],
+])('%s', (_, findHighlights) => {
+  test('returns strictly increasing offsets', () => {
+    assert(
+      property(searchedCouplet, ({ couplet, query }) => {
+        const offsets = findHighlights(couplet, query).flatMap(({ start, end }) => [start, end]);
+        expect(offsets).toEqual([...new Set(offsets)].sort((left, right) => left - right));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('returns spans of whole words inside one hemistich', () => {
+    assert(
+      property(searchedCouplet, ({ couplet, text, query }) => {
+        const words = splitWords(text);
+        for (const { start, end } of findHighlights(couplet, query)) {
+          expect(words.map((word) => word.start)).toContain(start);
+          expect(words.map((word) => word.end)).toContain(end);
+          expect(text.slice(start, end)).not.toContain('\n');
+        }
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+test('findCoupletHighlights covers the text of the query', () => {
+  assert(
+    property(searchedCouplet, ({ couplet, text, query }) => {
+      pre(normalizeText(query) !== '');
+      const highlightedText = sliceSpans(text, findCoupletHighlights(couplet, query)).join(' ');
+      expect(normalizeText(highlightedText)).toContain(normalizeText(query));
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
