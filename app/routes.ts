@@ -1,0 +1,27 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CoupletRange } from '@/lib/reading/couplet-range';
+
+export type RouteParams = {
+  Home: undefined;
+  Section: { sectionId: string };
+  /** Opens at `range`, which is highlighted briefly, or else at `coupletIndex`. */
+  Reader: { poemId: string; coupletIndex?: number; range?: CoupletRange | null };
+  Favorites: undefined;
+  Search: undefined;
+  Glossary: undefined;
+  GlossaryEntry: { glossId: string };
+  /** `sectionId` is the section to expand. */
+  Downloads: { sectionId: string } | undefined;
+  Settings: undefined;
+  About: undefined;
+  Unlock: { sectionId: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
+    interface RootParamList extends RouteParams {}
+  }
+}

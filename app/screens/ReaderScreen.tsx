@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '@/app/routes';
+import { Reader } from '@/components/reader/Reader';
+import { AccessGate } from '@/components/unlock/AccessGate';
+import { useBook } from '@/contexts/BookContext';
+
+export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
+  const book = useBook();
+  const { poemId, coupletIndex = 0, range = null } = route.params;
+  const poem = book.getPoem(poemId);
+  return (
+    <AccessGate key={poemId} section={book.getSection(poem.sectionId)}>
+      <Reader poem={poem} initialIndex={range?.fromIndex ?? coupletIndex} initialRange={range} />
+    </AccessGate>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { RecentQueries } from '@/components/search/RecentQueries';
+import { ResultList } from '@/components/search/ResultList';
+import { Header } from '@/components/ui/Header';
+import { QueryInput } from '@/components/ui/QueryInput';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Toolbar } from '@/components/ui/Toolbar';
+import { useSearchIndex } from '@/contexts/BookContext';
+import { useUserData } from '@/contexts/UserDataContext';
+import { addRecentQuery } from '@/lib/search/recent-queries';
+import { type SearchScope, searchBook } from '@/lib/search/search';
+import { t } from '@/locales/i18n';
+
+const SCOPES: SearchScope[] = ['all', 'verses', 'glossary'];
+
+export function SearchScreen(): ReactNode {
+  const searchIndex = useSearchIndex();
+  const { recentQueries } = useUserData();
+  const [inputText, setInputText] = useState('');
+  const [scope, setScope] = useState<SearchScope>('all');
+  const query = useDeferredValue(inputText);
+  const results = searchBook(searchIndex, query, scope);
+
+  function submitQuery(text: string): void {
+    Keyboard.dismiss();
+    const recentQuery = { text: text.trim(), at: new Date().toISOString() };
+    recentQueries.replaceState(addRecentQuery(recentQueries.getState(), recentQuery));
+  }
+
+  return (
+    <Screen header={<Header title={t('search.title')} />}>
+      <Toolbar>
+        <QueryInput
+          autoFocus
+          label={t('search.field')}
+          value={inputText}
+          onChangeText={setInputText}
+          onSubmitEditing={() => submitQuery(inputText)}
+        />
+        <SegmentedControl
+          options={SCOPES}
+          selectedOption={scope}
+          getLabel={(option) => t(`search.scope.${option}`)}
+          onSelect={setScope}
+        />
+      </Toolbar>
+      {results ? (
+        <ResultList
+          query={query}
+          scope={scope}
+          results={results}
+          onOpen={() => submitQuery(query)}
+        />
+      ) : (
+        <RecentQueries onSelect={setInputText} />
+      )}
+    </Screen>
+  );
+}

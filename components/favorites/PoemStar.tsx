@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { formatPoemName } from '@/components/book/book-labels';
+import { IconButton } from '@/components/ui/IconButton';
+import { useFavoritesController, useIsFavorite } from '@/contexts/FavoritesContext';
+import type { Poem } from '@/lib/book/book-package';
+import { t } from '@/locales/i18n';
+import type { ColorName } from '@/theme/tokens';
+
+interface PoemStarProps {
+  poem: Poem;
+  outlineColor?: ColorName;
+}
+
+export function PoemStar({ poem, outlineColor }: PoemStarProps): ReactNode {
+  const { toggleFavorite } = useFavoritesController();
+  const target = { poemId: poem.id, range: null };
+  const isFavorite = useIsFavorite(target);
+  const labelKey = isFavorite ? 'favorites.removePoem' : 'favorites.addPoem';
+  return (
+    <IconButton
+      icon={isFavorite ? 'star' : 'star-outline'}
+      color={isFavorite ? 'accentIcon' : outlineColor}
+      label={t(labelKey, { poem: formatPoemName(poem) })}
+      aria-selected={isFavorite}
+      onPress={() => toggleFavorite(target)}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { List } from '@/components/ui/List';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { type GlossaryRow, isLetterHeading } from '@/lib/glossary/letter-rows';
+import { SPACING } from '@/theme/tokens';
+import { EntryRow } from './EntryRow';
+
+interface EntryListProps extends Pick<FlashListProps<GlossaryRow>, 'onScroll'> {
+  ref: Ref<FlashListRef<GlossaryRow>>;
+  rows: GlossaryRow[];
+  query?: string;
+}
+
+export function EntryList({ rows, query, ...listProps }: EntryListProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <List
+      data={rows}
+      keyExtractor={(row) => (isLetterHeading(row) ? row : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item: row }) =>
+        isLetterHeading(row) ? (
+          <AppText role="heading" variant="title" color="accentText" style={styles.heading}>
+            {row}
+          </AppText>
+        ) : (
+          <View style={styles.entry}>
+            <EntryRow entry={row} query={query} />
+          </View>
+        )
+      }
+      {...listProps}
+    />
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  entry: { borderBottomWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Highlights } from '@/components/book/Highlights';
+import { AppText } from '@/components/ui/AppText';
+import { Control } from '@/components/ui/Control';
+import { useBookType } from '@/contexts/BookTypeContext';
+import type { GlossEntry } from '@/lib/book/book-package';
+import { findTextHighlights } from '@/lib/search/highlight';
+import { joinLabels } from '@/locales/labels';
+import { SPACING } from '@/theme/tokens';
+
+interface EntryRowProps {
+  entry: GlossEntry;
+  /** Its matches are highlighted. */
+  query?: string;
+  onOpen?(): void;
+}
+
+export function EntryRow({ entry, query = '', onOpen }: EntryRowProps): ReactNode {
+  const navigation = useNavigation();
+  const bookType = useBookType();
+  const { headword, meaning } = entry;
+
+  function openEntry(): void {
+    onOpen?.();
+    navigation.navigate('GlossaryEntry', { glossId: entry.id });
+  }
+
+  return (
+    <Control label={joinLabels(headword, meaning)} onPress={openEntry} style={styles.row}>
+      <AppText style={bookType.quote}>
+        <Highlights text={headword} spans={findTextHighlights(headword, query)} />
+      </AppText>
+      <AppText color="textMuted" style={bookType.meaning}>
+        <Highlights text={meaning} spans={findTextHighlights(meaning, query)} />
+      </AppText>
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,11 @@
+import type { PlaybackStatus } from '@/lib/playback/playback-state';
+import { t } from '@/locales/i18n';
+import type { ColorName } from '@/theme/tokens';
+
+/** The statuses that the player explains in words. */
+export const STATUS_NOTES: Partial<Record<PlaybackStatus, { text: string; color: ColorName }>> = {
+  buffering: { text: t('playback.buffering'), color: 'textSubtle' },
+  ended: { text: t('playback.ended'), color: 'textSubtle' },
+  offline: { text: t('playback.offline'), color: 'danger' },
+  failed: { text: t('playback.failed'), color: 'danger' },
+};

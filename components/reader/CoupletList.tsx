@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useBook } from '@/contexts/BookContext';
+import { useFavoritesController } from '@/contexts/FavoritesContext';
+import { useCoupletLayout } from '@/hooks/use-couplet-layout';
+import type { CoupletSelection } from '@/hooks/use-couplet-selection';
+import type { ReaderScroll } from '@/hooks/use-reader-scroll';
+import type { Poem } from '@/lib/book/book-package';
+import { findSavedRange, listSavedRanges } from '@/lib/favorites/favorite-list';
+import { type CoupletRange, createRange, isInRange } from '@/lib/reading/couplet-range';
+import { type CoupletHandlers, CoupletRow } from './CoupletRow';
+import { PoemFooter, PoemHeader } from './PoemEnds';
+import type { WordOccurrence } from './WordSheet';
+
+interface CoupletListProps {
+  poem: Poem;
+  listProps: ReaderScroll['listProps'];
+  selection: CoupletSelection;
+  highlightedRange: CoupletRange | null;
+  openWord: WordOccurrence | null;
+  onOpenWord(word: WordOccurrence): void;
+}
+
+export function CoupletList({
+  poem,
+  listProps,
+  selection,
+  highlightedRange,
+  openWord,
+  onOpenWord,
+}: CoupletListProps): ReactNode {
+  const book = useBook();
+  const layout = useCoupletLayout();
+  const favorites = useStore(useFavoritesController().favorites);
+  const savedRanges = listSavedRanges(favorites, poem.id);
+  const isSelecting = selection.range !== null;
+
+  // During a selection, a tap anywhere on a couplet sets the range.
+  const handlers: CoupletHandlers = {
+    onPress: selection.extendSelection,
+    onLongPress: (index) => selection.selectRange(createRange(index)),
+    onNumberPress: (index) => {
+      if (isSelecting) selection.extendSelection(index);
+      else selection.selectRange(findSavedRange(savedRanges, index) ?? createRange(index));
+    },
+    onWordPress: (couplet, wordRef) => {
+      if (isSelecting) selection.extendSelection(couplet.index);
+      else onOpenWord({ couplet, wordRef });
+    },
+  };
+
+  return (
+    <FlashList
+      role="list"
+      data={poem.coupletIds.map(book.getCouplet)}
+      keyExtractor={(couplet) => couplet.id}
+      ListHeaderComponent={<PoemHeader poem={poem} />}
+      ListFooterComponent={<PoemFooter poem={poem} />}
+      renderItem={({ item: couplet }) => (
+        <CoupletRow
+          couplet={couplet}
+          layout={layout}
+          isSaved={savedRanges.some((range) => isInRange(range, couplet.index))}
+          isSelected={isInRange(selection.range, couplet.index)}
+          isSelecting={isSelecting}
+          isHighlighted={isInRange(highlightedRange, couplet.index)}
+          openWordRef={openWord?.couplet === couplet ? openWord.wordRef : null}
+          handlers={handlers}
+        />
+      )}
+      {...listProps}
+    />
+  );
+}

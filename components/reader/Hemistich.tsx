@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, Text, type TextStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { useBookType } from '@/contexts/BookTypeContext';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import type { WordRef } from '@/lib/book/book-package';
+import type { TextSegment } from '@/lib/reading/text-segments';
+
+interface HemistichProps {
+  segments: TextSegment<WordRef>[];
+  openWordRef: WordRef | null;
+  style: StyleProp<TextStyle>;
+  onWordPress(wordRef: WordRef): void;
+  onWordLongPress(): void;
+}
+
+/** One Text, with a span only for each glossed word: a span per word is slow to mount. */
+export function Hemistich({
+  segments,
+  openWordRef,
+  style,
+  onWordPress,
+  onWordLongPress,
+}: HemistichProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const { verse } = useBookType();
+  return (
+    <AppText style={[verse, style]}>
+      {segments.map(({ text, span: wordRef }) =>
+        wordRef ? (
+          <Text
+            key={wordRef.start}
+            onPress={() => onWordPress(wordRef)}
+            onLongPress={onWordLongPress}
+            style={[styles.word, wordRef === openWordRef && styles.openWord]}
+          >
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  word: { textDecorationLine: 'underline', textDecorationColor: colors.accentIcon },
+  openWord: { color: colors.accentText, backgroundColor: colors.highlight },
+}));

@@ -1,0 +1,86 @@
+import { type ReactNode, useState } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { PlayerBar } from '@/components/playback/PlayerBar';
+import { ProgressLine } from '@/components/ui/ProgressLine';
+import { useCoupletSelection } from '@/hooks/use-couplet-selection';
+import { useReaderScroll } from '@/hooks/use-reader-scroll';
+import { useTemporaryValue } from '@/hooks/use-temporary-value';
+import type { Poem } from '@/lib/book/book-package';
+import type { CoupletRange } from '@/lib/reading/couplet-range';
+import { AppearanceSheet } from './AppearanceSheet';
+import { CoupletList } from './CoupletList';
+import { FollowButton } from './FollowButton';
+import { ReaderHeader } from './ReaderHeader';
+import { ReaderHint } from './ReaderHint';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
+import { type WordOccurrence, WordSheet } from './WordSheet';
+
+const HIGHLIGHT_TIMEOUT_MS = 2500;
+
+interface ReaderProps {
+  poem: Poem;
+  initialIndex: number;
+  /** Highlighted briefly after opening. */
+  initialRange: CoupletRange | null;
+}
+
+/** The props are read on mount, so give each poem its own `key`. */
+export function Reader({ poem, initialIndex, initialRange }: ReaderProps): ReactNode {
+  const [openWord, setOpenWord] = useState<WordOccurrence | null>(null);
+  const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
+  const [isFollowing, setIsFollowing] = useState(initialRange === null);
+  const startFollowing = (): void => setIsFollowing(true);
+  const stopFollowing = (): void => setIsFollowing(false);
+  const selection = useCoupletSelection(stopFollowing);
+  const scroll = useReaderScroll(poem.id, initialIndex, stopFollowing);
+  const highlightedRange = useTemporaryValue(initialRange, HIGHLIGHT_TIMEOUT_MS);
+  const { range, clearSelection } = selection;
+
+  return (
+    <Screen
+      header={
+        range ? (
+          <SelectionHeader range={range} onCancel={clearSelection} />
+        ) : (
+          <ReaderHeader poem={poem} onOpenAppearance={() => setIsAppearanceOpen(true)} />
+        )
+      }
+      footer={
+        range ? (
+          <SelectionBar poem={poem} range={range} onPlay={startFollowing} onDone={clearSelection} />
+        ) : (
+          <PlayerBar poem={poem} onPlay={startFollowing} />
+        )
+      }
+      floating={
+        !range && (
+          <FollowButton
+            poemId={poem.id}
+            isFollowing={isFollowing}
+            onFollow={startFollowing}
+            scrollToCouplet={scroll.scrollToRecitedCouplet}
+          />
+        )
+      }
+      sheet={
+        openWord ? (
+          <WordSheet {...openWord} onClose={() => setOpenWord(null)} />
+        ) : (
+          isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />
+        )
+      }
+    >
+      <ProgressLine progress={scroll.progress} />
+      <CoupletList
+        poem={poem}
+        listProps={scroll.listProps}
+        selection={selection}
+        highlightedRange={range ? null : highlightedRange}
+        openWord={openWord}
+        onOpenWord={setOpenWord}
+      />
+      {!range && <ReaderHint />}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Heading } from '@/components/ui/Heading';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScrollPage } from '@/components/ui/ScrollPage';
+import { useUserData } from '@/contexts/UserDataContext';
+import { t } from '@/locales/i18n';
+
+export function RecentQueries({ onSelect }: { onSelect(query: string): void }): ReactNode {
+  const { recentQueries } = useUserData();
+  const queries = useStore(recentQueries);
+  if (queries.length === 0) {
+    return (
+      <ScrollPage>
+        <EmptyState
+          icon="search-outline"
+          title={t('search.introTitle')}
+          message={t('search.introMessage')}
+        />
+      </ScrollPage>
+    );
+  }
+  return (
+    <ScrollPage>
+      <View style={styles.titleRow}>
+        <Heading title={t('search.recent')} />
+        <Button
+          variant="plain"
+          label={t('search.clearRecent')}
+          onPress={() => recentQueries.replaceState([])}
+        />
+      </View>
+      {queries.map(({ text }, index) => (
+        <Card key={text} isFirst={index === 0} isLast={index === queries.length - 1}>
+          <ListRow
+            title={text}
+            leading={<Icon name="time-outline" size={20} color="textSubtle" />}
+            onPress={() => onSelect(text)}
+          />
+        </Card>
+      ))}
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+});

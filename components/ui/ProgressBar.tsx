@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { RADIUS } from '@/theme/tokens';
+
+/** Decorative: the row states the percentage in text. `progress` is from 0 to 1. */
+export function ProgressBar({ progress }: { progress: number }): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View style={styles.track}>
+      <View style={[styles.fill, { width: `${progress * 100}%` }]} />
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { RADIUS, SPACING } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { Control } from './Control';
+
+interface SegmentedControlProps<Option extends string> {
+  options: readonly Option[];
+  selectedOption: Option;
+  getLabel(option: Option): string;
+  onSelect(option: NoInfer<Option>): void;
+}
+
+export function SegmentedControl<Option extends string>({
+  options,
+  selectedOption,
+  getLabel,
+  onSelect,
+}: SegmentedControlProps<Option>): ReactNode {
+  const styles = useStyles(themedStyles);
+  return (
+    <View role="radiogroup" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option === selectedOption;
+        return (
+          <Control
+            key={option}
+            role="radio"
+            aria-checked={isSelected}
+            label={getLabel(option)}
+            onPress={() => onSelect(option)}
+            style={styles.segment}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <AppText variant="label" color={isSelected ? 'onAccent' : 'textMuted'} isCompact>
+                {getLabel(option)}
+              </AppText>
+            </View>
+          </Control>
+        );
+      })}
+    </View>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
+  segment: { flex: 1, padding: SPACING.xs },
+  pill: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 36,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selectedPill: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,129 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useRef } from 'react';
+import { type StyleProp, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { t } from '@/locales/i18n';
+import { DURATION_MS, FLOATING_SHADOW, OPACITY, RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+
+interface SheetProps {
+  title: string;
+  titleStyle?: StyleProp<TextStyle>;
+  /** Keeps the upper part of the screen visible and undimmed, so that changes to it can be seen. */
+  showsScreen?: boolean;
+  /** Called after the closing animation. The parent then unmounts the sheet. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Opens when mounted. Pass it to `Screen` as `sheet`. */
+export function Sheet({
+  title,
+  titleStyle,
+  showsScreen = false,
+  onClose,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  function closeSheet(): void {
+    sheetRef.current?.close();
+  }
+
+  useBackHandler(closeSheet);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      // The default merges the content into one element with an English label.
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      enablePanDownToClose
+      // A horizontal drag belongs to a slider in the content.
+      activeOffsetY={[-SPACING.md, SPACING.md]}
+      animationConfigs={ANIMATION_CONFIG}
+      maxDynamicContentSize={height * (showsScreen ? 0.6 : 0.85)}
+      backdropComponent={showsScreen ? ClearBackdrop : Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          onAccessibilityEscape={closeSheet}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="title" style={[styles.title, titleStyle]}>
+              {title}
+            </AppText>
+            <IconButton icon="close" isFilled label={t('common.close')} onPress={closeSheet} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      accessibilityLabel={t('common.back')}
+      accessibilityHint={t('common.close')}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={OPACITY.backdrop}
+      {...props}
+    />
+  );
+}
+
+function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  // iOS delivers no touches to a fully transparent view.
+  return <Backdrop {...props} opacity={0.05} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles(themedStyles).background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles(themedStyles).handle} />;
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopStartRadius: RADIUS.sheet,
+    borderTopEndRadius: RADIUS.sheet,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: FLOATING_SHADOW,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.track,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+}));

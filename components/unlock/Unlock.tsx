@@ -1,0 +1,99 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Medallion } from '@/components/ui/Medallion';
+import { useEntitlement } from '@/contexts/EntitlementContext';
+import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import type { Section } from '@/lib/book/book-package';
+import { t } from '@/locales/i18n';
+import { COMPACT_FONT_SCALE, CONTENT_COLUMN, RADIUS, SPACING } from '@/theme/tokens';
+import { Benefits } from './Benefits';
+import { PurchaseActions } from './PurchaseActions';
+import { PurchaseSuccess } from './PurchaseSuccess';
+
+/** The height of everything but the medallion. The medallion takes what is left, within limits. */
+const TEXT_CONTENT_HEIGHT = 590;
+const MEDALLION_HEIGHT = { min: 56, max: 176 };
+
+interface UnlockProps {
+  section: Section;
+  /** Called after the success state has been shown. */
+  onContinue(): void;
+}
+
+export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
+  const styles = useStyles(themedStyles);
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { full } = useEntitlement();
+  const { height } = useWindowDimensions();
+  const medallionHeight = Math.min(height - TEXT_CONTENT_HEIGHT, MEDALLION_HEIGHT.max);
+  return (
+    <Screen isFullWidth header={<View style={[styles.statusBar, { height: insets.top }]} />}>
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
+        <View style={styles.hero}>
+          {medallionHeight >= MEDALLION_HEIGHT.min && <Medallion height={medallionHeight} />}
+          <AppText
+            role="heading"
+            variant="poemTitle"
+            color="onCover"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            isCentered
+          >
+            {t('unlock.title')}
+          </AppText>
+          <AppText variant="detail" color="coverAccent" isCentered>
+            {t(full ? 'unlock.sectionOpened' : 'unlock.section', { section: section.title })}
+          </AppText>
+          <View style={styles.close}>
+            <IconButton
+              icon="close"
+              color="onCover"
+              label={t('common.close')}
+              onPress={() => navigation.goBack()}
+            />
+          </View>
+        </View>
+        <View style={styles.body}>
+          {full ? (
+            <PurchaseSuccess onContinue={onContinue} />
+          ) : (
+            <>
+              <Benefits />
+              <PurchaseActions />
+            </>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const themedStyles = createThemedStyles((colors) => ({
+  statusBar: { backgroundColor: colors.cover },
+  page: { flexGrow: 1 },
+  hero: {
+    alignItems: 'center',
+    padding: SPACING.xl,
+    borderBottomStartRadius: RADIUS.sheet,
+    borderBottomEndRadius: RADIUS.sheet,
+    backgroundColor: colors.cover,
+  },
+  close: { position: 'absolute', top: SPACING.xs, start: SPACING.xs },
+  body: {
+    ...CONTENT_COLUMN,
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xxl,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.sm,
+  },
+}));

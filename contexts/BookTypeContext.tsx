@@ -1,0 +1,33 @@
+import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BOOK_FONTS } from '@/theme/fonts';
+import { createBookStyle, type TypeStyle } from '@/theme/typography';
+import { useUserData } from './UserDataContext';
+import { useRequiredContext } from './use-required-context';
+
+/** Text that has the full width is larger than a hemistich in its column. */
+const FULL_WIDTH_SCALE = 1.3;
+const HEADWORD_SIZE_INCREMENT = 18;
+
+/** The styles of the book's own text, from the font settings. */
+export type BookType = Record<'verse' | 'quote' | 'headword' | 'meaning', TypeStyle>;
+
+const BookTypeContext = createContext<BookType | null>(null);
+
+export function BookTypeProvider({ children }: PropsWithChildren): ReactNode {
+  const { settings } = useUserData();
+  const verseFont = useStore(settings, (state) => BOOK_FONTS[state.verseFont]);
+  const meaningFont = useStore(settings, (state) => BOOK_FONTS[state.meaningFont]);
+  const fontSize = useStore(settings, (state) => state.fontSize);
+  const bookType: BookType = {
+    verse: createBookStyle(verseFont, fontSize),
+    quote: createBookStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
+    headword: createBookStyle(verseFont, fontSize + HEADWORD_SIZE_INCREMENT),
+    meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
+  };
+  return <BookTypeContext value={bookType}>{children}</BookTypeContext>;
+}
+
+export function useBookType(): BookType {
+  return useRequiredContext(BookTypeContext, 'BookTypeContext');
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { App } from '@/app/App';
+import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
+import { attachSwitches, type Switches } from '@/dev/stand-ins/switches';
+import type { BookPackage } from '@/lib/book/book-package';
+import { createDeviceServices } from '@/services/services';
+import { createBrowserAudioFiles } from './browser-audio-files';
+
+/** react-native-web resolves start and end styles from the nearest `dir` prop. */
+const DIRECTION_PROPS = { dir: 'rtl' };
+
+export async function createPreviewApp(book: BookPackage, mediaPort: string): Promise<ReactNode> {
+  const billing = createFakeBilling();
+  const deviceServices = createDeviceServices(billing, `http://${location.hostname}:${mediaPort}`);
+  const browserServices = {
+    ...deviceServices,
+    audioFiles: await createBrowserAudioFiles({}),
+    sharing: { ...deviceServices.sharing, shareText: async (text: string) => alert(text) },
+  };
+  const { services, switches } = await attachSwitches(browserServices, billing);
+  applySwitches(switches, location.search);
+  // Parameters after "#" apply without a reload.
+  addEventListener('hashchange', () => applySwitches(switches, location.hash.slice(1)));
+  return (
+    <View {...DIRECTION_PROPS} style={StyleSheet.absoluteFill}>
+      <App book={selectBookVariant(book)} services={services} />
+    </View>
+  );
+}
+
+function applySwitches(switches: Switches, parameters: string): void {
+  for (const [name, value] of new URLSearchParams(parameters)) switches[`${name}=${value}`]?.();
+}
+
+/** `?book=no-tracks` is the package without recitations; `?book=invalid` shows the error screen. */
+function selectBookVariant(book: BookPackage): BookPackage {
+  switch (new URLSearchParams(location.search).get('book')) {
+    case 'no-tracks': {
+      const poems = book.poems.map((poem) => ({ ...poem, audioId: null }));
+      return { ...book, poems, audioTracks: [] };
+    }
+    case 'invalid':
+      return {} as BookPackage;
+    default:
+      return book;
+  }
+}

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
+import type { Connection } from '@/lib/network/connection';
+import { createValueStore, type ValueStore } from '@/lib/store/store';
+import type { Services } from '@/services/services';
+import { RECORD_FORMATS } from '@/services/storage/record-formats';
+import { BILLING_OUTCOMES, type FakeBilling, PURCHASE_STATUSES } from './fake-billing';
+
+const PURCHASE_KEY = 'fake-store.purchase';
+const CONNECTIONS: Connection[] = ['wifi', 'cellular', 'offline'];
+
+/** Actions by `name=value`, which is both the developer menu's title and the URL parameter. */
+export type Switches = Record<string, () => unknown>;
+
+/** Returns `services` with a connection and free space that the returned switches can override. */
+export async function attachSwitches(
+  services: Services,
+  billing: FakeBilling,
+): Promise<{ services: Services; switches: Switches }> {
+  await persistPurchase(billing);
+  const connection = createValueStore(services.connection.getState());
+  services.connection.subscribe(connection.replaceState);
+  const disk = createValueStore<'normal' | 'full'>('normal');
+  const audioFiles = {
+    ...services.audioFiles,
+    getFreeBytes: () => (disk.getState() === 'full' ? 0 : services.audioFiles.getFreeBytes()),
+  };
+
+  async function reinstallApp(): Promise<void> {
+    await AsyncStorage.multiRemove(Object.values(RECORD_FORMATS).map(({ key }) => key));
+    for (const { path } of audioFiles.listFiles()) audioFiles.removeFile(path);
+    await reloadAppAsync();
+  }
+
+  return {
+    services: { ...services, connection, audioFiles },
+    switches: {
+      ...createSwitches('billing', BILLING_OUTCOMES, billing.outcome),
+      ...createSwitches('purchase', PURCHASE_STATUSES, billing.purchase),
+      ...createSwitches('connection', CONNECTIONS, connection),
+      ...createSwitches('disk', ['normal', 'full'], disk),
+      'app=reinstall': reinstallApp,
+    },
+  };
+}
+
+/** The key is not one of the app's, so the purchase outlives `app=reinstall`. */
+async function persistPurchase({ purchase }: FakeBilling): Promise<void> {
+  const storedStatus = await AsyncStorage.getItem(PURCHASE_KEY);
+  purchase.replaceState(PURCHASE_STATUSES.find((status) => status === storedStatus) ?? 'notOwned');
+  purchase.subscribe((status) => AsyncStorage.setItem(PURCHASE_KEY, status));
+}
+
+function createSwitches<Value extends string>(
+  name: string,
+  values: readonly Value[],
+  store: ValueStore<Value>,
+): Switches {
+  return Object.fromEntries(
+    values.map((value) => [`${name}=${value}`, () => store.replaceState(value)]),
+  );
+}
