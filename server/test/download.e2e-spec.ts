@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
@@ -98,6 +99,17 @@ describe('GET /audio/{objectKey}', () => {
     const download = await openDownload(server);
     download.destroy();
     await server.client.get(AUDIO_PATH).set('Range', 'bytes=0-999').expect(206, CONTENT);
+    await server.app.close();
+    expect(server.logger.error).not.toHaveBeenCalled();
+  });
+
+  test('logs no error when a write to the client fails', async () => {
+    const server = await startServerWithAudio(LARGE_CONTENT);
+    const [[socket]] = await Promise.all([
+      once(server.app.getHttpServer(), 'connection'),
+      openDownload(server),
+    ]);
+    socket.destroy(Object.assign(new Error('write EPIPE'), { code: 'EPIPE', syscall: 'write' }));
     await server.app.close();
     expect(server.logger.error).not.toHaveBeenCalled();
   });

@@ -18,7 +18,7 @@ import { MediaDirectoryService } from './media-directory.service.js';
 import { OBJECT_KEY_PARAMETER, ObjectKeyPipe } from './object-key.pipe.js';
 
 /** Larger than Node's 64 KiB default: fewer reads per file, for more memory per connection. */
-const READ_BUFFER_BYTES = 256 * 1024;
+const READ_BUFFER_BYTES = 512 * 1024;
 
 const objectKeyPipe = new ObjectKeyPipe(HttpStatus.NOT_FOUND);
 
@@ -56,8 +56,7 @@ export class AudioDownloadController {
     if (!audioObject) throw new NotFoundException(`Unknown objectKey ${objectKey}`);
 
     const error = await this.sendFile(audioObject, response);
-    // Players abort their request at every seek.
-    if (error && error.code !== 'ECONNABORTED') throw this.convertError(error, objectKey);
+    if (error && !isClientAbort(error)) throw this.convertError(error, objectKey);
   }
 
   private sendFile(
@@ -87,4 +86,9 @@ export class AudioDownloadController {
     const isClientError = status < HttpStatus.INTERNAL_SERVER_ERROR;
     return isClientError ? new HttpException(error.message, status) : error;
   }
+}
+
+/** Players abort their request at every seek. A write to their closed socket fails with EPIPE. */
+function isClientAbort(error: SendFileError): boolean {
+  return error.code === 'ECONNABORTED' || error.syscall === 'write';
 }
