@@ -1,12 +1,12 @@
 /** Prepares text for display: removes stray invisible characters and changes no letter or mark. */
 export function cleanText(text: string): string {
-  const visibleText = removeStrayNonJoiners(removeFormatCharacters(text));
+  const visibleText = removeStrayNonJoiners(removeInvisibleCharacters(text));
   return attachIsolatedMarks(collapseWhitespace(visibleText)).normalize('NFC');
 }
 
-/** Removes ZWJ, direction marks and every other format character except ZWNJ. */
-function removeFormatCharacters(text: string): string {
-  return text.replace(/(?!\u200c)\p{Cf}/gu, '');
+/** Removes control and format characters (ZWJ, direction marks), except whitespace and ZWNJ. */
+function removeInvisibleCharacters(text: string): string {
+  return text.replace(/(?![\t\n\r\u200c])[\p{Cc}\p{Cf}]/gu, '');
 }
 
 /** A ZWNJ has an effect only between two letters, and only once. */

@@ -53,6 +53,7 @@ function runFileOperation<Value>(location: string, failure: string, operation: (
   try {
     return operation();
   } catch (error) {
-    throw new ContentError([{ location, message: `${failure} (${(error as Error).message})` }]);
+    const cause = (error as Error).message.replaceAll('\n', ' ');
+    throw new ContentError([{ location, message: `${failure} (${cause})` }]);
   }
 }

@@ -11,7 +11,7 @@ interface TsvLine {
 }
 
 /**
- * Reads an unquoted tab-separated file whose header is `columns`. A missing field is empty.
+ * Reads an unquoted tab-separated file whose header names `columns`. A missing field is empty.
  * Appends invalid rows to `problems`; throws a ContentError when no row can be read.
  */
 export function readTsvFile<Column extends string>(
@@ -20,15 +20,12 @@ export function readTsvFile<Column extends string>(
   problems: ContentProblem[],
 ): TsvRow<Column>[] {
   const [header = { location: filePath, fields: [] }, ...lines] = readLines(filePath);
-  const headerText = header.fields.join('\t').trimEnd();
-  if (headerText !== columns.join('\t')) {
-    const message = `Invalid header ${JSON.stringify(headerText)}: expected the tab-separated columns ${columns.join(', ')}`;
-    throw new ContentError([{ location: header.location, message }]);
-  }
+  const columnIndexes = findColumnIndexes(header, columns);
+  const columnCount = header.fields.findLastIndex(Boolean) + 1;
   return lines.map(({ location, fields }) => {
-    const message = findFieldError(fields, columns.length);
+    const message = findFieldError(fields, columnCount);
     if (message !== undefined) problems.push({ location, message });
-    const values = columns.map((column, index) => [column, fields[index] ?? '']);
+    const values = columnIndexes.map(([column, index]) => [column, fields[index] ?? '']);
     return { ...Object.fromEntries(values), location };
   });
 }
@@ -45,6 +42,19 @@ function readLines(filePath: string): TsvLine[] {
       fields: fields.map(cleanText),
     }))
     .filter((line) => line.fields.some(Boolean));
+}
+
+/** Column names match in any order and letter case. Other columns are ignored. */
+function findColumnIndexes(header: TsvLine, columns: readonly string[]): [string, number][] {
+  const names = header.fields.map((field) => field.toLowerCase());
+  return columns.map((column) => {
+    const index = names.indexOf(column.toLowerCase());
+    if (index === -1 || index !== names.lastIndexOf(column.toLowerCase())) {
+      const message = `Invalid header ${JSON.stringify(header.fields)}: expected the tab-separated columns ${columns.join(', ')}, each once and unquoted`;
+      throw new ContentError([{ location: header.location, message }]);
+    }
+    return [column, index];
+  });
 }
 
 function findFieldError(fields: string[], columnCount: number): string | undefined {
