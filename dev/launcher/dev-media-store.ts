@@ -31,7 +31,6 @@ export async function serveRecordings(
   options: ServerOptions,
 ): Promise<void> {
   try {
-    await assertPortAvailable(options.port);
     const databaseUrl = await prepareServer(options.signal);
     const mediaStore = await startServer(databaseUrl, options);
     for (const recording of recordings) await publishRecording(mediaStore, recording);
@@ -59,6 +58,8 @@ async function startServer(
   databaseUrl: string,
   { host, port, signal }: ServerOptions,
 ): Promise<MediaStore> {
+  await assertPortAvailable(port);
+  signal.throwIfAborted();
   // Random for each run, because the server may be reachable from the local network.
   const uploadToken = randomUUID();
   const env = {

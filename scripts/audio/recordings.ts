@@ -1,5 +1,9 @@
 import type { Poem } from '@/lib/book/book-package';
-import { ContentError, type ContentProblem } from '@/scripts/content/content-error';
+import {
+  ContentError,
+  type ContentProblem,
+  collectProblems,
+} from '@/scripts/content/content-error';
 import type { Recitation } from '@/scripts/content/recitations';
 import { measureAudioFile } from './audio-file';
 import { readCueFile } from './cue-file';
@@ -23,12 +27,8 @@ export async function readRecordings(
   const problems: ContentProblem[] = [];
   const recordings: Recording[] = [];
   for (const files of findRecordingFiles(directory, poems, problems)) {
-    try {
-      recordings.push(await readRecording(files, reciter));
-    } catch (error) {
-      if (error instanceof ContentError) problems.push(...error.problems);
-      else problems.push({ location: files.audioPath, message: (error as Error).message });
-    }
+    const recording = await readRecording(files, reciter, problems);
+    if (recording) recordings.push(recording);
   }
   if (problems.length > 0) throw new ContentError(problems);
   return recordings;
@@ -37,19 +37,30 @@ export async function readRecordings(
 async function readRecording(
   { poem, audioPath, cuePath }: RecordingFiles,
   reciter: string,
-): Promise<Recording> {
-  const { bytes, durationMs, sha256, extension, contentType } = await measureAudioFile(audioPath);
+  problems: ContentProblem[],
+): Promise<Recording | undefined> {
+  const audio = await measureAudioFile(audioPath).catch(({ message }: Error) => {
+    problems.push({ location: audioPath, message });
+    return undefined;
+  });
+  // The cue file of an unusable audio file is still checked, so that one run names both.
+  const durationMs = audio?.durationMs ?? Number.POSITIVE_INFINITY;
+  const cues = cuePath
+    ? collectProblems(problems, () => readCueFile(cuePath, poem, durationMs))
+    : [];
+  if (!audio || !cues) return undefined;
+
   return {
     filePath: audioPath,
-    contentType,
+    contentType: audio.contentType,
     recitation: {
       poemId: poem.id,
-      objectKey: `${poem.id}-${sha256.slice(0, KEY_HASH_LENGTH)}${extension}`,
-      bytes,
+      objectKey: `${poem.id}-${audio.sha256.slice(0, KEY_HASH_LENGTH)}${audio.extension}`,
+      bytes: audio.bytes,
       durationSec: Math.ceil(durationMs / 1000),
-      sha256,
+      sha256: audio.sha256,
       reciter,
-      cues: cuePath === undefined ? [] : readCueFile(cuePath, poem, durationMs),
+      cues,
     },
   };
 }
