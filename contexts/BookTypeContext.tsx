@@ -7,10 +7,14 @@ import { useRequiredContext } from './use-required-context';
 
 /** Text that has the full width is larger than a hemistich in its column. */
 const FULL_WIDTH_SCALE = 1.3;
+const LIST_HEADWORD_SCALE = 1.5;
 const HEADWORD_SIZE_INCREMENT = 18;
 
 /** The styles of the book's own text, from the font settings. */
-export type BookType = Record<'verse' | 'quote' | 'headword' | 'meaning', TypeStyle>;
+export type BookType = Record<
+  'verse' | 'quote' | 'headword' | 'listHeadword' | 'meaning',
+  TypeStyle
+>;
 
 const BookTypeContext = createContext<BookType | null>(null);
 
@@ -23,6 +27,7 @@ export function BookTypeProvider({ children }: PropsWithChildren): ReactNode {
     verse: createBookStyle(verseFont, fontSize),
     quote: createBookStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
     headword: createBookStyle(verseFont, fontSize + HEADWORD_SIZE_INCREMENT),
+    listHeadword: createBookStyle(verseFont, fontSize * LIST_HEADWORD_SCALE),
     meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
   };
   return <BookTypeContext value={bookType}>{children}</BookTypeContext>;

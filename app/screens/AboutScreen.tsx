@@ -31,10 +31,7 @@ export function AboutScreen(): ReactNode {
         <Topic title={t('about.textTitle')} text={t('about.text')} />
         <Topic title={t('about.glossaryTitle')} text={t('about.glossary')} />
         {reciters.size > 0 && (
-          <Topic
-            title={t('about.recitersTitle')}
-            text={t('playback.reciter', { reciter: joinLabels(...reciters) })}
-          />
+          <Topic title={t('about.recitersTitle')} text={joinLabels(...reciters)} />
         )}
         <Topic title={t('about.fontsTitle')} text={t('about.fonts')} />
         <Topic title={t('about.privacyTitle')} text={t('about.privacy')} />

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/routes';
-import { formatSectionDetail } from '@/components/book/book-labels';
 import { Screen } from '@/components/layout/Screen';
 import { PoemRow } from '@/components/section/PoemRow';
 import { Header } from '@/components/ui/Header';
 import { List } from '@/components/ui/List';
 import { AccessGate } from '@/components/unlock/AccessGate';
 import { useBook } from '@/contexts/BookContext';
+import { formatSectionDetail } from '@/lib/book/book-labels';
 
 export function SectionScreen({ route }: ScreenProps<'Section'>): ReactNode {
   const book = useBook();

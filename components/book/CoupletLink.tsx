@@ -5,13 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBook } from '@/contexts/BookContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
+import { formatCoupletNumber, formatPoemName } from '@/lib/book/book-labels';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { createRange } from '@/lib/reading/couplet-range';
 import { getSecondOffset } from '@/lib/reading/text-segments';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SPACING } from '@/theme/tokens';
-import { formatCoupletNumber, formatPoemName } from './book-labels';
 import { CoupletQuote } from './CoupletQuote';
 import { DisclosureIcon } from './DisclosureIcon';
 

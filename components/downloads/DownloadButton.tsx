@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatPoemName } from '@/components/book/book-labels';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
 import { useDownloadQueue } from '@/contexts/DownloadsContext';
 import { useDownload } from '@/hooks/use-download';
+import { formatPoemName } from '@/lib/book/book-labels';
 import type { AudioTrack } from '@/lib/book/book-package';
 import type { DownloadStatus } from '@/lib/downloads/download-status';
 import { t } from '@/locales/i18n';

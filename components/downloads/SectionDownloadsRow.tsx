@@ -48,7 +48,7 @@ export function SectionDownloadsRow({
         onPress={onToggle}
         style={styles.titles}
       />
-      <SectionAction summary={summary} />
+      <SectionAction summary={summary} onEnqueue={isExpanded ? undefined : onToggle} />
       <IconButton
         aria-hidden
         icon={isExpanded ? 'chevron-up' : 'chevron-down'}
@@ -61,7 +61,12 @@ export function SectionDownloadsRow({
   );
 }
 
-function SectionAction({ summary }: { summary: SectionDownloads }): ReactNode {
+interface SectionActionProps {
+  summary: SectionDownloads;
+  onEnqueue?(): void;
+}
+
+function SectionAction({ summary, onEnqueue }: SectionActionProps): ReactNode {
   const queue = useDownloadQueue();
   const { section, isLocked, tracks, doneCount, activeTracks } = summary;
   if (isLocked) return <DisclosureIcon isLocked />;
@@ -70,6 +75,10 @@ function SectionAction({ summary }: { summary: SectionDownloads }): ReactNode {
 
   const isRunning = doneCount + activeTracks.length === tracks.length;
   const label = isRunning ? t('downloads.pauseSection') : t('downloads.downloadSection');
+  const enqueueTracks = (): void => {
+    queue.enqueue(tracks);
+    onEnqueue?.();
+  };
   const pauseTracks = (): void => {
     // Last to first, or each pause would start the next queued track.
     for (const track of [...activeTracks].reverse()) queue.pause(track.id);
@@ -77,7 +86,7 @@ function SectionAction({ summary }: { summary: SectionDownloads }): ReactNode {
   return (
     <Control
       label={joinLabels(label, section.title)}
-      onPress={isRunning ? pauseTracks : () => queue.enqueue(tracks)}
+      onPress={isRunning ? pauseTracks : enqueueTracks}
       style={styles.action}
     >
       <Badge label={label} />

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPoemName } from '@/components/book/book-labels';
 import { AppText } from '@/components/ui/AppText';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,6 +8,7 @@ import { useBook } from '@/contexts/BookContext';
 import { useDownloadQueue } from '@/contexts/DownloadsContext';
 import { useIsPoemLocked } from '@/hooks/use-access';
 import { useDownload } from '@/hooks/use-download';
+import { formatPoemName } from '@/lib/book/book-labels';
 import type { AudioTrack } from '@/lib/book/book-package';
 import type { DownloadStatus } from '@/lib/downloads/download-status';
 import { t } from '@/locales/i18n';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPoemLocation, formatRange } from '@/components/book/book-labels';
 import { CoupletQuote } from '@/components/book/CoupletQuote';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -12,6 +11,7 @@ import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
 import { formatCoupletId } from '@/lib/book/book';
+import { formatPoemLocation, formatRange } from '@/lib/book/book-labels';
 import { type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
 import { getRangeLength } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
@@ -53,7 +53,7 @@ export function FavoriteCard({ favorite }: { favorite: Favorite }): ReactNode {
             <View style={styles.titles}>
               <AppText variant="bodyStrong">{poem.title}</AppText>
               <AppText variant="caption" color="textSubtle">
-                {location}
+                {joinLabels(location, isLocked && range && kind)}
               </AppText>
             </View>
             {isLocked ? (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatPoemName } from '@/components/book/book-labels';
 import { IconButton } from '@/components/ui/IconButton';
 import { useFavoritesController, useIsFavorite } from '@/contexts/FavoritesContext';
+import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';

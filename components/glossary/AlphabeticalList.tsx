@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBook } from '@/contexts/BookContext';
 import {
@@ -14,11 +14,15 @@ export function AlphabeticalList(): ReactNode {
   const { glossEntries } = useBook();
   const listRef = useRef<FlashListRef<GlossaryRow>>(null);
   const [currentLetter, setCurrentLetter] = useState(glossEntries[0]?.letter ?? '');
+  // scrollToIndex misses its target among thousands of unmeasured rows, so a jump mounts a new list.
+  const [jump, setJump] = useState({ key: 0, rowIndex: 0 });
+  // A fast drag skips the lists of the letters that it passes.
+  const deferredJump = useDeferredValue(jump);
   const rows = insertLetterHeadings(glossEntries);
 
-  function scrollToLetter(letter: string): void {
+  function jumpToLetter(letter: string): void {
     setCurrentLetter(letter);
-    listRef.current?.scrollToIndex({ index: rows.indexOf(letter) });
+    setJump(({ key }) => ({ key: key + 1, rowIndex: rows.indexOf(letter) }));
   }
 
   /** A letter stays current while any of its rows is visible: the last ones cannot reach the top. */
@@ -35,11 +39,18 @@ export function AlphabeticalList(): ReactNode {
 
   return (
     <View style={styles.container}>
-      <EntryList ref={listRef} rows={rows} onScroll={updateCurrentLetter} />
+      <EntryList
+        key={deferredJump.key}
+        ref={listRef}
+        rows={rows}
+        initialScrollIndex={deferredJump.rowIndex}
+        maintainVisibleContentPosition={{ disabled: false }}
+        onScroll={updateCurrentLetter}
+      />
       <LetterStrip
         letters={rows.filter(isLetterHeading)}
         currentLetter={currentLetter}
-        onSelect={scrollToLetter}
+        onSelect={jumpToLetter}
       />
     </View>
   );

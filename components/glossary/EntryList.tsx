@@ -8,7 +8,7 @@ import { type GlossaryRow, isLetterHeading } from '@/lib/glossary/letter-rows';
 import { SPACING } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 
-interface EntryListProps extends Pick<FlashListProps<GlossaryRow>, 'onScroll'> {
+interface EntryListProps extends Omit<FlashListProps<GlossaryRow>, 'data' | 'renderItem'> {
   ref: Ref<FlashListRef<GlossaryRow>>;
   rows: GlossaryRow[];
   query?: string;

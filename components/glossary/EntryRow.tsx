@@ -29,7 +29,7 @@ export function EntryRow({ entry, query = '', onOpen }: EntryRowProps): ReactNod
 
   return (
     <Control label={joinLabels(headword, meaning)} onPress={openEntry} style={styles.row}>
-      <AppText style={bookType.quote}>
+      <AppText style={bookType.listHeadword}>
         <Highlights text={headword} spans={findTextHighlights(headword, query)} />
       </AppText>
       <AppText color="textMuted" style={bookType.meaning}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Adjustable } from '@/components/ui/Adjustable';
 import { AppText } from '@/components/ui/AppText';
+import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -19,6 +20,7 @@ interface LetterStripProps {
 /** The letters share the available height, and respond to a tap and to a drag along the strip. */
 export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripProps): ReactNode {
   const styles = useStyles(themedStyles);
+  const marginBottom = useBottomInset() + SPACING.sm;
   const [height, setHeight] = useState(0);
   const letterHeight = height / letters.length;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, letterHeight * 0.75));
@@ -44,7 +46,7 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
         valueText={currentLetter}
         onAdjust={(step) => selectIndex(letters.indexOf(currentLetter) + step)}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={styles.strip}
+        style={[styles.strip, { marginBottom }]}
       >
         {letters.map((letter) => (
           <View key={letter} style={[styles.cell, letter === currentLetter && styles.currentCell]}>
@@ -64,7 +66,7 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
 }
 
 const themedStyles = createThemedStyles((colors) => ({
-  strip: { marginBottom: SPACING.sm, paddingHorizontal: SPACING.xs },
+  strip: { paddingHorizontal: SPACING.xs },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', width: 26 },
   currentCell: { borderRadius: RADIUS.pill, backgroundColor: colors.accent },
   // A cell can be shorter than a line of text.

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCoupletNumber, formatPoemLocation } from '@/components/book/book-labels';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Circle } from '@/components/ui/Circle';
@@ -9,6 +8,7 @@ import { Control } from '@/components/ui/Control';
 import { Icon } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
 import { useResumePosition } from '@/hooks/use-access';
+import { formatCoupletNumber, formatPoemLocation } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';

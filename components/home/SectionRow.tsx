@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { formatSectionDetail } from '@/components/book/book-labels';
 import { DisclosureIcon } from '@/components/book/DisclosureIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Circle } from '@/components/ui/Circle';
@@ -8,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { isSectionAccessible } from '@/lib/access/access';
+import { formatSectionDetail } from '@/lib/book/book-labels';
 import type { Section } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
+import { BottomInsetContext } from '@/contexts/BottomInsetContext';
+import { usePlaybackController } from '@/contexts/PlaybackContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { Snackbars } from './Snackbars';
@@ -29,19 +32,21 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles(themedStyles);
   const insets = useSafeAreaInsets();
+  const hasMiniPlayer = useStore(usePlaybackController(), (state) => state.track !== null);
+  const bottomInset = footer || hasMiniPlayer ? 0 : insets.bottom;
   return (
     <View style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" aria-hidden={Boolean(sheet)} style={styles.screen}>
         {header}
         <View style={[styles.content, !isFullWidth && CONTENT_COLUMN]}>
-          {children}
-          <View style={styles.floating}>
+          <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
+          <View style={[styles.floating, { bottom: bottomInset + SPACING.md }]}>
             {floating}
             <Snackbars />
           </View>
         </View>
         {footer ?? (
-          <View style={{ paddingBottom: insets.bottom }}>
+          <View style={{ paddingBottom: insets.bottom - bottomInset }}>
             <MiniPlayer />
           </View>
         )}
@@ -58,7 +63,6 @@ const themedStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     start: SPACING.lg,
     end: SPACING.lg,
-    bottom: SPACING.md,
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },

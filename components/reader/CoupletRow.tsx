@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
-import { formatCoupletNumber } from '@/components/book/book-labels';
 import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
 import { COUPLET_MARGIN, type CoupletLayout } from '@/lib/reading/couplet-layout';
 import { getSecondOffset, getSpanText, splitText } from '@/lib/reading/text-segments';

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatPoemName } from '@/components/book/book-labels';
 import { DisclosureIcon } from '@/components/book/DisclosureIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBook } from '@/contexts/BookContext';
 import { useIsPoemLocked } from '@/hooks/use-access';
+import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';

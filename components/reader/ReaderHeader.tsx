@@ -5,8 +5,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
 import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
+import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
-import { formatShareText } from './share-text';
 
 interface ReaderHeaderProps {
   poem: Poem;

@@ -12,9 +12,9 @@ import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
 import { findCueStartMs } from '@/lib/playback/cues';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
+import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
-import { formatShareText } from './share-text';
 
 interface SelectionBarProps {
   poem: Poem;
@@ -48,7 +48,13 @@ export function SelectionBar({ poem, range, onPlay, onDone }: SelectionBarProps)
             style={[styles.action, isPrimary && styles.primaryAction]}
           >
             <Icon name={icon} size={22} color={isPrimary ? 'onAccent' : 'text'} />
-            <AppText variant="captionStrong" color={isPrimary ? 'onAccent' : 'text'} isCompact>
+            <AppText
+              variant="captionStrong"
+              color={isPrimary ? 'onAccent' : 'text'}
+              isCentered
+              isCompact
+              numberOfLines={2}
+            >
               {label}
             </AppText>
           </Control>
@@ -98,14 +104,12 @@ function useSelectionActions(
 const themedStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   action: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    minWidth: 60,
     minHeight: 64,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceMuted,
   },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { formatRange } from '@/components/book/book-labels';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { formatRange } from '@/lib/book/book-labels';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 

@@ -1,5 +1,5 @@
-import { formatSectionName } from '@/components/book/book-labels';
 import type { Book } from '@/lib/book/book';
+import { formatSectionName } from '@/lib/book/book-labels';
 import type { Couplet, GlossEntry } from '@/lib/book/book-package';
 import type { SearchResults } from '@/lib/search/search';
 import { t } from '@/locales/i18n';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatPoemName } from '@/components/book/book-labels';
 import { DownloadButton } from '@/components/downloads/DownloadButton';
 import { DownloadNote } from '@/components/downloads/DownloadNote';
 import { PoemStar } from '@/components/favorites/PoemStar';
@@ -11,6 +10,7 @@ import { useBook } from '@/contexts/BookContext';
 import { useBookType } from '@/contexts/BookTypeContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { formatCoupletId } from '@/lib/book/book';
+import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
 import { joinLabels } from '@/locales/labels';
 import { formatNumber } from '@/locales/numbers';

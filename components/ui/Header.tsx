@@ -64,6 +64,6 @@ const themedStyles = createThemedStyles((colors) => ({
     minHeight: SIZE.header,
     paddingHorizontal: SPACING.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingEnd: SPACING.sm },
   rootTitles: { paddingStart: SPACING.md },
 }));

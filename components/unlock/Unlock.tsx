@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Medallion } from '@/components/ui/Medallion';
+import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import type { Section } from '@/lib/book/book-package';
@@ -71,9 +72,14 @@ export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
             </>
           )}
         </View>
+        <BottomSpacer />
       </ScrollView>
     </Screen>
   );
+}
+
+function BottomSpacer(): ReactNode {
+  return <View style={{ height: useBottomInset() }} />;
 }
 
 const themedStyles = createThemedStyles((colors) => ({

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { normalizeText, removeSeparators } from '@/lib/persian/normalize';
-import { parseQuery } from './query';
+import { MIN_QUERY_LENGTH } from './query';
 
-export const MAX_RECENT_QUERY_COUNT = 10;
+const MAX_RECENT_QUERY_COUNT = 10;
 
 export const recentQuerySchema = z.object({ text: z.string().min(1), at: z.iso.datetime() });
 
@@ -10,8 +10,8 @@ export type RecentQuery = z.infer<typeof recentQuerySchema>;
 
 /** Puts `query` first and removes its earlier spellings. Ignores a query too short to search. */
 export function addRecentQuery(recentQueries: RecentQuery[], query: RecentQuery): RecentQuery[] {
-  if (parseQuery(query.text) === null) return recentQueries;
   const queryKey = getQueryKey(query.text);
+  if (queryKey.length < MIN_QUERY_LENGTH) return recentQueries;
   const otherQueries = recentQueries.filter(({ text }) => getQueryKey(text) !== queryKey);
   return [query, ...otherQueries].slice(0, MAX_RECENT_QUERY_COUNT);
 }

@@ -1,8 +1,8 @@
-import type { Book } from '@/lib/book/book';
-import type { Poem, Section } from '@/lib/book/book-package';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
+import type { Book } from './book';
+import type { Poem, Section } from './book-package';
 
 export function formatSectionName(section: Section): string {
   return joinLabels(section.label, section.title);
