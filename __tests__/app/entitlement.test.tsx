@@ -1,0 +1,73 @@
+import {
+  createFakeServices,
+  type FakeServices,
+  readStoredValue,
+  renderApp,
+  setAppState,
+} from '@/__tests__/support/render-app';
+import { getCouplet, lockedPoem } from '@/__tests__/support/sample-content';
+import {
+  getCoupletRow,
+  isTextExposed,
+  openPoem,
+  pressButton,
+  queryUnlockTitle,
+} from '@/__tests__/support/screen';
+import { createPoemFavorite, FULL_ENTITLEMENT } from '@/__tests__/support/stored-data';
+import { t } from '@/locales/i18n';
+
+const storedData = { entitlement: FULL_ENTITLEMENT };
+
+test('a launch check that never answers does not delay or lock the app', async () => {
+  const services = createFakeServices();
+  services.billing.outcome.replaceState('timeout');
+  await renderApp({ services, storedData });
+
+  await openPoem(lockedPoem);
+
+  expect(getCoupletRow(0)).toBeOnTheScreen();
+});
+
+test('an offline launch trusts the stored entitlement', async () => {
+  const services = createFakeServices();
+  services.connection.replaceState('offline');
+
+  await renderApp({ services, storedData });
+
+  expect(await readStoredValue('entitlement')).toEqual(FULL_ENTITLEMENT);
+});
+
+test('an online launch revokes an entitlement that the store does not have', async () => {
+  await renderApp({ storedData });
+
+  expect(await readStoredValue('entitlement')).toMatchObject({ full: false, purchaseToken: null });
+});
+
+describe('a refund while a paid poem is open and playing', () => {
+  const favorites = [createPoemFavorite(lockedPoem)];
+  let services: FakeServices;
+
+  beforeEach(async () => {
+    services = createFakeServices();
+    services.billing.purchase.replaceState('owned');
+    await renderApp({ services, storedData: { favorites } });
+    await openPoem(lockedPoem);
+    await pressButton(t('playback.play'));
+    services.billing.purchase.replaceState('notOwned');
+    await setAppState('active');
+  });
+
+  test('removes the verses from the Reader and from the back stack', () => {
+    expect(queryUnlockTitle()).toBeOnTheScreen();
+    expect(isTextExposed(getCouplet(lockedPoem, 0).first)).toBe(false);
+  });
+
+  test('stops playback', () => {
+    expect(services.audioPlayer.getSource()).toBeNull();
+  });
+
+  test('deletes no user data', async () => {
+    expect(await readStoredValue('favorites')).toEqual(favorites);
+    expect(await readStoredValue('position')).toMatchObject({ poemId: lockedPoem.id });
+  });
+});

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+import { sampleBook } from '@/__tests__/support/books';
+import {
+  advanceTimers,
+  emitEvent,
+  type FakeServices,
+  MEDIA_URL,
+  renderApp,
+} from '@/__tests__/support/render-app';
+import { freePoem, getTrack } from '@/__tests__/support/sample-content';
+import {
+  dispatchEvent,
+  getButton,
+  getCoupletRow,
+  listHighlightedCouplets,
+  openPoem,
+  pressButton,
+  queryButton,
+  scrollList,
+  selectRange,
+} from '@/__tests__/support/screen';
+import { formatPoemName } from '@/lib/book/book-labels';
+import * as textSegments from '@/lib/reading/text-segments';
+import { t } from '@/locales/i18n';
+
+const track = getTrack(freePoem);
+const RETURN_LABEL = t('playback.returnToPoem', { poem: formatPoemName(freePoem) });
+
+let player: FakeServices['audioPlayer'];
+
+function emitPosition(positionMs: number) {
+  return emitEvent(() => player.emitUpdate('playing', positionMs));
+}
+
+test('a poem without a track says so and has no play button', async () => {
+  await renderApp({ book: sampleBook });
+
+  await openPoem(freePoem);
+
+  expect(screen.getByText(t('playback.noTrack'))).toBeOnTheScreen();
+  expect(queryButton(t('playback.play'))).toBeNull();
+});
+
+describe('after Play', () => {
+  beforeEach(async () => {
+    player = (await renderApp()).audioPlayer;
+    await openPoem(freePoem);
+    await pressButton(t('playback.play'));
+  });
+
+  test('the track streams from the media store', () => {
+    expect(player.getSource()?.uri).toBe(`${MEDIA_URL}/audio/${track.objectKey}`);
+  });
+
+  test('the button is busy while buffering', () => {
+    expect(getButton(t('playback.pause'))).toBeBusy();
+  });
+
+  test('no couplet is highlighted before the first cue', async () => {
+    await emitPosition(track.cues[0].startMs - 1);
+
+    expect(listHighlightedCouplets()).toEqual([]);
+  });
+
+  test('the recited couplet is highlighted', async () => {
+    await emitPosition(track.cues[2].startMs);
+
+    expect(listHighlightedCouplets()).toEqual(['بیت ۳']);
+  });
+
+  test('another poem has no highlight', async () => {
+    await emitPosition(track.cues[2].startMs);
+
+    await pressButton(t('reader.nextPoem'));
+
+    expect(listHighlightedCouplets()).toEqual([]);
+  });
+
+  test('a progress event within one couplet renders no row', async () => {
+    await emitPosition(track.cues[0].startMs);
+    await advanceTimers(1000);
+    // A row splits its hemistichs each time it renders.
+    const splitText = jest.spyOn(textSegments, 'splitText');
+
+    await emitPosition(track.cues[0].startMs + 2000);
+
+    expect(screen.getByText('۰:۰۳')).toBeOnTheScreen();
+    expect(splitText).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    [t('playback.forward'), 40_000],
+    [t('playback.rewind'), 20_000],
+  ])('«%s» seeks from 30,000 ms to %i ms', async (label, expectedPositionMs) => {
+    await emitPosition(30_000);
+
+    await pressButton(label);
+
+    expect(player.getSource()?.positionMs).toBe(expectedPositionMs);
+  });
+
+  test('the speed button applies the next rate', async () => {
+    await pressButton(t('playback.rateLabel', { rate: 1 }));
+
+    expect(player.getSource()?.rate).toBe(1.25);
+  });
+
+  test('a selection plays from its first couplet', async () => {
+    await selectRange(3, 4);
+
+    await pressButton(t('selection.play'));
+
+    expect(player.getSource()?.positionMs).toBe(track.cues[3].startMs);
+  });
+
+  test('dragging the list offers to follow again', async () => {
+    await emitPosition(track.cues[0].startMs);
+    expect(queryButton(t('playback.follow'))).toBeNull();
+
+    await dispatchEvent(getCoupletRow(0), 'scrollBeginDrag');
+    await scrollList(getCoupletRow(0), 5);
+
+    expect(getButton(t('playback.follow'))).toBeOnTheScreen();
+  });
+
+  test('a selection stops following', async () => {
+    await emitPosition(track.cues[0].startMs);
+    await selectRange(3);
+
+    await pressButton(t('selection.cancel'));
+
+    expect(getButton(t('playback.follow'))).toBeOnTheScreen();
+  });
+
+  test('the second stream error shows a notice', async () => {
+    await emitEvent(() => player.emitError());
+    expect(screen.queryByRole('alert')).toBeNull();
+
+    await emitEvent(() => player.emitError());
+
+    expect(screen.getByRole('alert')).toHaveTextContent(t('playback.failedNotice'));
+  });
+
+  test('an ended track offers a replay', async () => {
+    await emitEvent(() => player.emitUpdate('ended'));
+
+    expect(getButton(t('playback.replay'))).toBeOnTheScreen();
+  });
+
+  describe('the compact player on another screen', () => {
+    beforeEach(async () => {
+      await emitPosition(track.cues[20].startMs);
+      await pressButton(t('common.back'));
+    });
+
+    test('pauses playback', async () => {
+      await pressButton(t('playback.pause'));
+
+      expect(player.getSource()?.isPlaying).toBe(false);
+    });
+
+    test('dismisses playback', async () => {
+      await pressButton(t('playback.dismiss'));
+
+      expect(player.getSource()).toBeNull();
+      expect(queryButton(RETURN_LABEL)).toBeNull();
+    });
+
+    test('returns to the recited couplet', async () => {
+      await pressButton(RETURN_LABEL);
+
+      expect(listHighlightedCouplets()).toEqual(['بیت ۲۱']);
+    });
+  });
+});

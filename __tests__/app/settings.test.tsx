@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { advanceTimers, readStoredValue, renderApp } from '@/__tests__/support/render-app';
+import { book, freePoem, getCouplet } from '@/__tests__/support/sample-content';
+import {
+  dispatchEvent,
+  getButton,
+  openPoem,
+  pressButton,
+  pressRadio,
+} from '@/__tests__/support/screen';
+import { createSettings } from '@/__tests__/support/stored-data';
+import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '@/lib/settings/settings';
+import { t } from '@/locales/i18n';
+import { joinLabels } from '@/locales/labels';
+import { BOOK_FONTS } from '@/theme/fonts';
+import { THEMES } from '@/theme/tokens';
+
+const nightData = { settings: createSettings({ theme: 'night' }) };
+
+async function openSettings(options?: Parameters<typeof renderApp>[0]) {
+  await renderApp(options);
+  await pressButton(t('settings.title'));
+}
+
+test('a night launch never applies the day background', async () => {
+  await renderApp({ storedData: nightData });
+
+  expect(jest.mocked(setBackgroundColorAsync).mock.calls).toEqual([
+    [THEMES.night.colors.background],
+  ]);
+});
+
+test('the splash screen stays until the stored data has loaded', async () => {
+  jest
+    .mocked(AsyncStorage.getItem)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 500, null)));
+  await renderApp();
+  expect(hideSplashScreen).not.toHaveBeenCalled();
+
+  await advanceTimers(500);
+
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+test('the night theme reaches the keyboard', async () => {
+  await renderApp({ storedData: nightData });
+
+  await pressButton(t('search.title'));
+
+  expect(screen.getByRole('searchbox')).toHaveProp('keyboardAppearance', 'dark');
+});
+
+test('the size button enlarges the preview couplet', async () => {
+  await openSettings();
+
+  await pressButton(t('settings.increaseFontSize'));
+
+  expect(screen.getByText(book.couplets[0].first)).toHaveStyle({ fontSize: 17 * 1.3 });
+});
+
+test.each([
+  [MIN_FONT_SIZE, t('settings.decreaseFontSize')],
+  [MAX_FONT_SIZE, t('settings.increaseFontSize')],
+])('the size cannot step past %i', async (fontSize, label) => {
+  await openSettings({ storedData: { settings: createSettings({ fontSize }) } });
+
+  expect(getButton(label)).toBeDisabled();
+});
+
+test('a meaning follows the meaning font and the font size', async () => {
+  const settings = createSettings({ meaningFont: 0, fontSize: 20 });
+  await renderApp({ storedData: { settings } });
+
+  await pressButton(t('glossary.title'));
+
+  expect(screen.getByText(book.glossEntries[0].meaning)).toHaveStyle({
+    fontFamily: BOOK_FONTS[0].family,
+    fontSize: 26,
+  });
+});
+
+test('the Wi-Fi only switch is stored', async () => {
+  await openSettings();
+
+  await dispatchEvent(screen.getByRole('switch', { name: t('settings.wifiOnly') }), 'press');
+
+  expect((await readStoredValue('settings')).wifiOnly).toBe(false);
+});
+
+test('the sheet in the Reader changes the verse font', async () => {
+  await renderApp();
+  await openPoem(freePoem);
+  await pressButton(t('reader.appearance'));
+
+  await pressRadio(joinLabels(t('settings.verseFont'), t('settings.fonts.amiri')));
+  await pressButton(t('common.close'));
+
+  expect(screen.getByText(getCouplet(freePoem, 0).first)).toHaveStyle({
+    fontFamily: 'Amiri_400Regular',
+  });
+});
+
+test('Restore without a purchase says so', async () => {
+  await openSettings();
+
+  await pressButton(t('unlock.restore'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(t('unlock.outcome.notOwned'));
+});
+
+test('About credits each reciter in the package once', async () => {
+  await openSettings();
+
+  await pressButton(t('about.title'));
+
+  expect(screen.getByText(book.audioTracks[0].reciter)).toBeOnTheScreen();
+});
