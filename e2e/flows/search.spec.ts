@@ -1,0 +1,52 @@
+import { expect, type Page, test } from '@playwright/test';
+import {
+  getButton,
+  getCoupletRow,
+  getText,
+  launchApp,
+  openPoem,
+  searchFor,
+} from '@/e2e/support/app';
+import { freePoem, getCouplet } from '@/e2e/support/book';
+import { longPressElement } from '@/e2e/support/gestures';
+import { t } from '@/locales/i18n';
+
+function readLabelAtCenter(page: Page) {
+  return page.evaluate(
+    () => document.elementFromPoint(195, 540)?.closest('button')?.ariaLabel ?? '',
+  );
+}
+
+test('going back from a result keeps the scroll offset', async ({ page }) => {
+  await launchApp(page);
+  await searchFor(page, 'که');
+  await expect.poll(() => readLabelAtCenter(page)).toContain('بیت');
+  const initialLabel = await readLabelAtCenter(page);
+  await page
+    .getByRole('button', { name: 'بیت' })
+    .nth(7)
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  const expectedLabel = await readLabelAtCenter(page);
+  expect(expectedLabel).not.toBe(initialLabel);
+
+  await page.touchscreen.tap(195, 540);
+  await expect(page.getByRole('list')).toBeVisible();
+  await getButton(page, t('common.back')).tap();
+
+  await expect.poll(() => readLabelAtCenter(page)).toBe(expectedLabel);
+});
+
+test('a couplet copied from the Reader is found when pasted', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await launchApp(page);
+  await openPoem(page, freePoem);
+  await longPressElement(getCoupletRow(page, 1));
+  await getButton(page, t('selection.copy')).tap();
+  await expect(getText(page, t('selection.copied'))).toBeVisible();
+  await page.reload();
+
+  await searchFor(page, await page.evaluate(() => navigator.clipboard.readText()));
+
+  await expect(getButton(page, getCouplet(freePoem, 1).first)).toBeVisible();
+  await expect(page.getByText(t('search.nothingFound'))).toBeHidden();
+});

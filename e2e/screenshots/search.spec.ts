@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test';
+import { TEST_DATE } from '@/__tests__/support/stored-data';
+import { getButton, getRadio, searchFor } from '@/e2e/support/app';
+import { book, freePoem, getCouplet } from '@/e2e/support/book';
+import { t } from '@/locales/i18n';
+import { joinLabels } from '@/locales/labels';
+import { captureScene } from './scene';
+
+const recentQueries = ['آسمان', 'شمع و پروانه', 'تواضع'].map((text) => ({ text, at: TEST_DATE }));
+const [homograph] = book.glossEntries
+  .filter((entry) => entry.otherSenseIds.length > 0)
+  .sort((a, b) => b.coupletIds.length - a.coupletIds.length);
+
+async function filterGlossary(page: Page, query: string) {
+  await getButton(page, t('glossary.title')).tap();
+  await page.getByRole('searchbox').fill(query);
+}
+
+captureScene('search-empty', {}, (page) => searchFor(page, ''));
+captureScene('search-recent', { storedData: { recentQueries } }, (page) => searchFor(page, ''));
+captureScene('search-results', {}, (page) => searchFor(page, 'اسمان'));
+captureScene('search-capped', {}, (page) => searchFor(page, 'که'));
+captureScene('search-nothing', {}, (page) => searchFor(page, 'هواپیما'));
+captureScene('search-near', {}, (page) =>
+  searchFor(page, `${getCouplet(freePoem, 0).first} هواپیما`),
+);
+captureScene('search-locked', {}, (page) => searchFor(page, book.couplets.at(-1)?.second ?? ''));
+
+captureScene('search-glossary', {}, async (page) => {
+  await searchFor(page, 'شاه');
+  await getRadio(page, t('search.scope.glossary')).tap();
+});
+
+captureScene('glossary', {}, (page) => filterGlossary(page, ''));
+captureScene('glossary-filter', {}, (page) => filterGlossary(page, homograph.normHeadword));
+captureScene('glossary-no-match', {}, (page) => filterGlossary(page, 'هواپیما'));
+
+captureScene('glossary-entry', {}, async (page) => {
+  await filterGlossary(page, homograph.normHeadword);
+  await getButton(page, joinLabels(homograph.headword, homograph.meaning)).tap();
+});
