@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { RecentQueries } from '@/components/search/RecentQueries';
@@ -18,14 +18,13 @@ const SCOPES: SearchScope[] = ['all', 'verses', 'glossary'];
 export function SearchScreen(): ReactNode {
   const searchIndex = useSearchIndex();
   const { recentQueries } = useUserData();
-  const [inputText, setInputText] = useState('');
+  const [query, setQuery] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
-  const query = useDeferredValue(inputText);
   const results = searchBook(searchIndex, query, scope);
 
-  function submitQuery(text: string): void {
+  function submitQuery(): void {
     Keyboard.dismiss();
-    const recentQuery = { text: text.trim(), at: new Date().toISOString() };
+    const recentQuery = { text: query.trim(), at: new Date().toISOString() };
     recentQueries.replaceState(addRecentQuery(recentQueries.getState(), recentQuery));
   }
 
@@ -35,9 +34,9 @@ export function SearchScreen(): ReactNode {
         <QueryInput
           autoFocus
           label={t('search.field')}
-          value={inputText}
-          onChangeText={setInputText}
-          onSubmitEditing={() => submitQuery(inputText)}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={submitQuery}
         />
         <SegmentedControl
           options={SCOPES}
@@ -47,14 +46,9 @@ export function SearchScreen(): ReactNode {
         />
       </Toolbar>
       {results ? (
-        <ResultList
-          query={query}
-          scope={scope}
-          results={results}
-          onOpen={() => submitQuery(query)}
-        />
+        <ResultList query={query} scope={scope} results={results} onOpen={submitQuery} />
       ) : (
-        <RecentQueries onSelect={setInputText} />
+        <RecentQueries onSelect={setQuery} />
       )}
     </Screen>
   );

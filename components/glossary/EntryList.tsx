@@ -1,15 +1,13 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { List } from '@/components/ui/List';
+import { List, type ListProps } from '@/components/ui/List';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { type GlossaryRow, isLetterHeading } from '@/lib/glossary/letter-rows';
 import { SPACING } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 
-interface EntryListProps extends Omit<FlashListProps<GlossaryRow>, 'data' | 'renderItem'> {
-  ref: Ref<FlashListRef<GlossaryRow>>;
+interface EntryListProps extends Omit<ListProps<GlossaryRow>, 'data' | 'renderItem'> {
   rows: GlossaryRow[];
   query?: string;
 }

@@ -36,7 +36,13 @@ export function Screen({
   const bottomInset = footer || hasMiniPlayer ? 0 : insets.bottom;
   return (
     <View style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" aria-hidden={Boolean(sheet)} style={styles.screen}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // A flattened view would reparent its native children each time aria-hidden changes.
+        collapsable={false}
+        aria-hidden={Boolean(sheet)}
+        style={styles.screen}
+      >
         {header}
         <View style={[styles.content, !isFullWidth && CONTENT_COLUMN]}>
           <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { List } from '@/components/ui/List';
 import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useCoupletLayout } from '@/hooks/use-couplet-layout';
@@ -9,6 +9,7 @@ import type { ReaderScroll } from '@/hooks/use-reader-scroll';
 import type { Poem } from '@/lib/book/book-package';
 import { findSavedRange, listSavedRanges } from '@/lib/favorites/favorite-list';
 import { type CoupletRange, createRange, isInRange } from '@/lib/reading/couplet-range';
+import type { ValueStore } from '@/lib/store/store';
 import { type CoupletHandlers, CoupletRow } from './CoupletRow';
 import { PoemFooter, PoemHeader } from './PoemEnds';
 import type { WordOccurrence } from './WordSheet';
@@ -18,8 +19,7 @@ interface CoupletListProps {
   listProps: ReaderScroll['listProps'];
   selection: CoupletSelection;
   highlightedRange: CoupletRange | null;
-  openWord: WordOccurrence | null;
-  onOpenWord(word: WordOccurrence): void;
+  openWordStore: ValueStore<WordOccurrence | null>;
 }
 
 export function CoupletList({
@@ -27,8 +27,7 @@ export function CoupletList({
   listProps,
   selection,
   highlightedRange,
-  openWord,
-  onOpenWord,
+  openWordStore,
 }: CoupletListProps): ReactNode {
   const book = useBook();
   const layout = useCoupletLayout();
@@ -46,12 +45,13 @@ export function CoupletList({
     },
     onWordPress: (couplet, wordRef) => {
       if (isSelecting) selection.extendSelection(couplet.index);
-      else onOpenWord({ couplet, wordRef });
+      else openWordStore.replaceState({ couplet, wordRef });
     },
   };
 
   return (
-    <FlashList
+    <List
+      keepsVisibleRows
       role="list"
       data={poem.coupletIds.map(book.getCouplet)}
       keyExtractor={(couplet) => couplet.id}
@@ -65,7 +65,7 @@ export function CoupletList({
           isSelected={isInRange(selection.range, couplet.index)}
           isSelecting={isSelecting}
           isHighlighted={isInRange(highlightedRange, couplet.index)}
-          openWordRef={openWord?.couplet === couplet ? openWord.wordRef : null}
+          openWordStore={openWordStore}
           handlers={handlers}
         />
       )}

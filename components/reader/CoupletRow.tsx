@@ -1,16 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
 import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
 import { COUPLET_MARGIN, type CoupletLayout } from '@/lib/reading/couplet-layout';
 import { getSecondOffset, getSpanText, splitText } from '@/lib/reading/text-segments';
+import type { ReadonlyStore } from '@/lib/store/store';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { CoupletNumber } from './CoupletNumber';
 import { Hemistich } from './Hemistich';
+import type { WordOccurrence } from './WordSheet';
 
 export interface CoupletHandlers {
   onPress(coupletIndex: number): void;
@@ -26,7 +29,7 @@ interface CoupletRowProps {
   isSelected: boolean;
   isSelecting: boolean;
   isHighlighted: boolean;
-  openWordRef: WordRef | null;
+  openWordStore: ReadonlyStore<WordOccurrence | null>;
   handlers: CoupletHandlers;
 }
 
@@ -38,12 +41,15 @@ export const CoupletRow = memo(function CoupletRow({
   isSelected,
   isSelecting,
   isHighlighted,
-  openWordRef,
+  openWordStore,
   handlers,
 }: CoupletRowProps): ReactNode {
   const styles = useStyles(themedStyles);
   const { poemId, index, first, second, wordRefs } = couplet;
   const isRecited = usePoemPlayback(poemId, (state) => selectRecitedIndex(state) === index);
+  const openWordRef = useStore(openWordStore, (word) =>
+    word?.couplet === couplet ? word.wordRef : null,
+  );
   const isStacked = layout === 'stacked';
 
   const wordActions = wordRefs.map((wordRef, wordIndex) => ({

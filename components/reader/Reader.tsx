@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { PlayerBar } from '@/components/playback/PlayerBar';
 import { ProgressLine } from '@/components/ui/ProgressLine';
@@ -7,6 +8,7 @@ import { useReaderScroll } from '@/hooks/use-reader-scroll';
 import { useTemporaryValue } from '@/hooks/use-temporary-value';
 import type { Poem } from '@/lib/book/book-package';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
+import { createValueStore } from '@/lib/store/store';
 import { AppearanceSheet } from './AppearanceSheet';
 import { CoupletList } from './CoupletList';
 import { FollowButton } from './FollowButton';
@@ -27,7 +29,9 @@ interface ReaderProps {
 
 /** The props are read on mount, so give each poem its own `key`. */
 export function Reader({ poem, initialIndex, initialRange }: ReaderProps): ReactNode {
-  const [openWord, setOpenWord] = useState<WordOccurrence | null>(null);
+  // A store, so that opening a word renders its own row and not the list.
+  const [openWordStore] = useState(() => createValueStore<WordOccurrence | null>(null));
+  const openWord = useStore(openWordStore);
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
   const [isFollowing, setIsFollowing] = useState(initialRange === null);
   const startFollowing = (): void => setIsFollowing(true);
@@ -65,7 +69,7 @@ export function Reader({ poem, initialIndex, initialRange }: ReaderProps): React
       }
       sheet={
         openWord ? (
-          <WordSheet {...openWord} onClose={() => setOpenWord(null)} />
+          <WordSheet {...openWord} onClose={() => openWordStore.replaceState(null)} />
         ) : (
           isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />
         )
@@ -77,8 +81,7 @@ export function Reader({ poem, initialIndex, initialRange }: ReaderProps): React
         listProps={scroll.listProps}
         selection={selection}
         highlightedRange={range ? null : highlightedRange}
-        openWord={openWord}
-        onOpenWord={setOpenWord}
+        openWordStore={openWordStore}
       />
       {!range && <ReaderHint />}
     </Screen>

@@ -15,6 +15,9 @@ import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 import { createResultRows, isGlossEntry, type ResultRow } from './result-rows';
 
+/** Each keystroke renders every mounted row again, so few are mounted beyond the viewport. */
+const DRAW_DISTANCE = 80;
+
 interface ResultListProps {
   query: string;
   scope: SearchScope;
@@ -30,6 +33,7 @@ export function ResultList({ query, scope, results, onOpen }: ResultListProps): 
     <List
       ref={listRef}
       hasMargins
+      drawDistance={DRAW_DISTANCE}
       data={createResultRows(book, results)}
       keyExtractor={(row) => row.result.id}
       getItemType={(row) => (isGlossEntry(row.result) ? 'entry' : 'couplet')}

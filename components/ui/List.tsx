@@ -4,24 +4,37 @@ import { Keyboard } from 'react-native';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { SPACING } from '@/theme/tokens';
 
-/** With the default, a row that is inserted at the top, as by Undo, would stay out of view. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
+/** How far beyond the viewport rows are mounted. */
+const DRAW_DISTANCE = 200;
+/** The default fills the first screen two rows per layout pass. */
+const FIRST_RENDER_PROPS = { initialDrawBatchSize: 16 };
 
-interface ListProps<Item> extends FlashListProps<Item> {
+export interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** Adds the page margins, for a list of cards. */
   hasMargins?: boolean;
+  /**
+   * Holds the visible rows still when rows above them are measured, for a list that opens in the
+   * middle. Elsewhere it would hide a row that is inserted at the top, as by Undo.
+   */
+  keepsVisibleRows?: boolean;
 }
 
 /** A virtualized list. Rows are recycled, so a row keeps no state of its own. */
-export function List<Item>({ hasMargins = false, ...listProps }: ListProps<Item>): ReactNode {
+export function List<Item>({
+  hasMargins = false,
+  keepsVisibleRows = false,
+  ...listProps
+}: ListProps<Item>): ReactNode {
   const margin = hasMargins ? SPACING.lg : 0;
   const paddingBottom = useBottomInset() + margin;
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_RENDER_PROPS}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      maintainVisibleContentPosition={{ disabled: !keepsVisibleRows }}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom }}
       {...listProps}
     />

@@ -6,15 +6,23 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
 import { type StyleProp, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
-import { DURATION_MS, FLOATING_SHADOW, OPACITY, RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import {
+  FLOATING_SHADOW,
+  MOTION_DURATION_MS,
+  OPACITY,
+  RADIUS,
+  SIZE,
+  SPACING,
+} from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const ANIMATION_CONFIG = { duration: DURATION_MS.long };
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.exp) };
 
 interface SheetProps {
   title: string;
