@@ -11,7 +11,7 @@ const PROGRAMMATIC_SCROLL_MS = 700;
 /** The recited couplet is kept at this fraction of the list's height. */
 const RECITED_VIEW_POSITION = 0.35;
 
-type ScrollProp = 'initialScrollIndex' | 'onLoad' | 'onScroll' | 'onScrollBeginDrag';
+type ScrollProp = 'extraData' | 'initialScrollIndex' | 'onLoad' | 'onScroll' | 'onScrollBeginDrag';
 
 export interface ReaderScroll {
   listProps: Pick<FlashListProps<Couplet>, ScrollProp> & { ref: Ref<FlashListRef<Couplet>> };
@@ -35,6 +35,7 @@ export function useReaderScroll(
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   const { fontFamily, fontSize } = useBookType().verse;
+  const fontKey = `${fontFamily}:${fontSize}`;
 
   function markProgrammaticScroll(): void {
     programmaticUntilMs.current = Date.now() + PROGRAMMATIC_SCROLL_MS;
@@ -69,11 +70,13 @@ export function useReaderScroll(
   });
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a font change resizes every row.
-  useEffect(() => restorePosition(), [fontFamily, fontSize]);
+  useEffect(() => restorePosition(), [fontKey]);
 
   return {
     listProps: {
       ref: listRef,
+      // Makes the list measure its rows in the same commit, before the position is restored.
+      extraData: fontKey,
       // Scrolling to index 0 would hide the poem's title.
       initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
       onLoad: initialIndex > 0 ? markProgrammaticScroll : undefined,
