@@ -9,6 +9,7 @@ interface Upload {
   objectKey: string;
   contentType: string | undefined;
   sha256: string;
+  bytes: number;
 }
 
 /** The two requests of the media store that publishing uses, in memory on a loopback port. */
@@ -19,7 +20,7 @@ export async function startFakeUploadServer() {
   const app = express();
   app.head('/audio/:objectKey', (request, response) => {
     const upload = uploads.find(({ objectKey }) => objectKey === request.params.objectKey);
-    if (upload) response.set('ETag', `"${upload.sha256}"`).end();
+    if (upload) response.set({ ETag: `"${upload.sha256}"`, 'Content-Length': upload.bytes }).end();
     else response.sendStatus(404);
   });
   app.put('/audio/:objectKey', express.raw({ type: 'audio/*' }), (request, response) => {
@@ -32,7 +33,12 @@ export async function startFakeUploadServer() {
       response.destroy();
     } else {
       const { objectKey } = request.params;
-      uploads.push({ objectKey, contentType: request.get('Content-Type'), sha256 });
+      uploads.push({
+        objectKey,
+        contentType: request.get('Content-Type'),
+        sha256,
+        bytes: request.body.length,
+      });
       response.status(201).json(uploads.at(-1));
     }
   });

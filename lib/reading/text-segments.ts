@@ -29,11 +29,16 @@ export function splitText<Span extends TextSpan>(
   return segments;
 }
 
-/** Returns the offset of `second` in `first + "\n" + second`. */
+/** Returns the text that a couplet's spans refer to. */
+export function joinHemistichs({ first, second }: Couplet): string {
+  return `${first}\n${second}`;
+}
+
+/** Returns the offset of `second` in the joined text. */
 export function getSecondOffset(couplet: Couplet): number {
   return couplet.first.length + 1;
 }
 
 export function getSpanText(couplet: Couplet, span: TextSpan): string {
-  return `${couplet.first}\n${couplet.second}`.slice(span.start, span.end);
+  return joinHemistichs(couplet).slice(span.start, span.end);
 }

@@ -2,7 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { Cue, Poem } from '@/lib/book/book-package';
 import { ContentError } from '@/scripts/content/content-error';
-import { readTextFile } from '@/scripts/content/files';
+import { readTextFile, validateFileContent } from '@/scripts/content/files';
 
 /** Files from before Ganjoor added OneSecondBugFix count 2000 units per second. */
 const DEFAULT_UNITS_PER_SECOND = 2000;
@@ -61,12 +61,5 @@ function parseCueFile(filePath: string): z.infer<typeof cueFileSchema> {
     const { line, msg } = validation.err;
     throw new ContentError([{ location: `${filePath}:${line}`, message: `Invalid XML (${msg})` }]);
   }
-  const result = cueFileSchema.safeParse(xmlParser.parse(xml));
-  if (result.success) return result.data;
-  throw new ContentError(
-    result.error.issues.map((issue) => ({
-      location: filePath,
-      message: `${issue.path.join('.')}: ${issue.message}`,
-    })),
-  );
+  return validateFileContent(filePath, xmlParser.parse(xml), cueFileSchema);
 }

@@ -19,15 +19,17 @@ export async function publishRecording(
   recording: Recording,
 ): Promise<'uploaded' | 'already stored'> {
   const url = getAudioUrl(mediaUrl, recording.recitation.objectKey);
-  if (await isStored(url, recording.recitation.sha256)) return 'already stored';
+  if (await isStored(url, recording)) return 'already stored';
   await uploadFile(url, uploadToken, recording);
   return 'uploaded';
 }
 
-async function isStored(url: string, sha256: string): Promise<boolean> {
+async function isStored(url: string, { recitation }: Recording): Promise<boolean> {
   const signal = AbortSignal.timeout(HEAD_TIMEOUT_MS);
   const { ok, headers } = await sendRequest(url, { method: 'HEAD', signal });
-  return ok && (headers.get('ETag') ?? '').includes(sha256);
+  // The ETag comes from the database, and the length from the stored file.
+  const isComplete = Number(headers.get('Content-Length')) === recitation.bytes;
+  return ok && isComplete && (headers.get('ETag') ?? '').includes(recitation.sha256);
 }
 
 async function uploadFile(

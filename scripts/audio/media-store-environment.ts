@@ -18,7 +18,7 @@ const environmentSchema = z.object({
 });
 
 /** Reads the store's address and token, or throws an error that names each invalid variable. */
-export function readMediaStore(environment: Record<string, string | undefined>): MediaStore {
+export function readMediaStoreConfig(environment: Record<string, string | undefined>): MediaStore {
   const { data, error } = environmentSchema.safeParse(environment);
   if (error) throw new Error(error.issues.map((issue) => issue.message).join('\n'));
   return { mediaUrl: data.EXPO_PUBLIC_MEDIA_URL, uploadToken: data.UPLOAD_TOKEN };

@@ -7,7 +7,7 @@ import { ContentError } from '@/scripts/content/content-error';
 import { writeJsonFile } from '@/scripts/content/files';
 import { type Recitation, readRecitations } from '@/scripts/content/recitations';
 import { type MediaStore, publishRecording } from './media-store-client';
-import { readMediaStore } from './media-store-environment';
+import { readMediaStoreConfig } from './media-store-environment';
 import { type Recording, readRecordings } from './recordings';
 
 const USAGE = `Usage: npm run audio:publish -- DIRECTORY --reciter NAME [options]
@@ -35,7 +35,7 @@ async function publishAudio(): Promise<void> {
     throw new Error(`Expected one DIRECTORY and --reciter "NAME".\n${USAGE}`);
   }
 
-  const mediaStore = readMediaStore(process.env);
+  const mediaStore = readMediaStoreConfig(process.env);
   const existingRecitations = readRecitations(options.recitations);
   const poems = loadPoems(options.config);
   const recordings = await readRecordings(directory, poems, reciter);

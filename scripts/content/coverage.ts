@@ -2,11 +2,11 @@ import { createBook } from '@/lib/book/book';
 import type { BookPackage, Couplet } from '@/lib/book/book-package';
 
 interface Coverage {
-  poems: number;
-  couplets: number;
-  occurrences: number;
+  poemCount: number;
+  coupletCount: number;
+  occurrenceCount: number;
   perCouplet: number;
-  unglossedPoems: number;
+  unglossedPoemCount: number;
 }
 
 /** Returns the glossary coverage under each section id, and of the whole book under "total". */
@@ -23,11 +23,11 @@ function measureCouplets(couplets: Couplet[]): Coverage {
   const occurrenceCount = couplets.flatMap((couplet) => couplet.wordRefs).length;
   const glossedCouplets = couplets.filter((couplet) => couplet.wordRefs.length > 0);
   return {
-    poems: countPoems(couplets),
-    couplets: couplets.length,
-    occurrences: occurrenceCount,
+    poemCount: countPoems(couplets),
+    coupletCount: couplets.length,
+    occurrenceCount,
     perCouplet: Number((occurrenceCount / couplets.length).toFixed(2)),
-    unglossedPoems: countPoems(couplets) - countPoems(glossedCouplets),
+    unglossedPoemCount: countPoems(couplets) - countPoems(glossedCouplets),
   };
 }
 

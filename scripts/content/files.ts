@@ -16,7 +16,16 @@ export function readTextFile(filePath: string): string {
 export function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Value {
   const text = readTextFile(filePath);
   const json: unknown = runFileOperation(filePath, 'Invalid JSON', () => JSON.parse(text));
-  const result = schema.safeParse(json);
+  return validateFileContent(filePath, json, schema);
+}
+
+/** Throws a `ContentError` with one problem for each field that fails `schema`. */
+export function validateFileContent<Value>(
+  filePath: string,
+  content: unknown,
+  schema: z.ZodType<Value>,
+): Value {
+  const result = schema.safeParse(content);
   if (result.success) return result.data;
   throw new ContentError(
     result.error.issues.map((issue) => ({

@@ -10,7 +10,7 @@ const cueSchema = z.strictObject({
 
 export const recitationSchema = z.strictObject({
   poemId: z.string(),
-  objectKey: z.string().regex(/^[a-z0-9][a-z0-9._-]*$/),
+  objectKey: z.string().regex(/^[a-z0-9][a-z0-9._-]{0,127}$/),
   bytes: z.int().positive(),
   durationSec: z.int().positive(),
   sha256: z.hash('sha256').toLowerCase(),

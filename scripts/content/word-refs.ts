@@ -1,5 +1,6 @@
 import type { Couplet, TextSpan, WordRef } from '@/lib/book/book-package';
 import { joinWords, splitWords, type Word, ZWNJ } from '@/lib/persian/normalize';
+import { getSecondOffset } from '@/lib/reading/text-segments';
 import { ContentError, type ContentProblem, collectProblems } from './content-error';
 import type { OccurrenceRow } from './glossary-source';
 
@@ -35,11 +36,11 @@ function addWordRef(couplet: Couplet, row: OccurrenceRow): Couplet {
   return { ...couplet, wordRefs: wordRefs.sort((left, right) => left.start - right.start) };
 }
 
-function findSurfaceSpans({ first, second }: Couplet, surface: string): TextSpan[] {
+function findSurfaceSpans(couplet: Couplet, surface: string): TextSpan[] {
   const surfaceWords = splitWords(surface);
   return [
-    ...findWordSequences(first, surfaceWords, 0),
-    ...findWordSequences(second, surfaceWords, first.length + 1),
+    ...findWordSequences(couplet.first, surfaceWords, 0),
+    ...findWordSequences(couplet.second, surfaceWords, getSecondOffset(couplet)),
   ];
 }
 

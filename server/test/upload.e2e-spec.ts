@@ -122,7 +122,7 @@ describe('an unfinished upload', () => {
     expect(await upload.finish()).toBe(201);
   });
 
-  test('loses its temporary file when an instance starts two days later', async () => {
+  test('has its temporary file deleted by a start two days later', async () => {
     const server = await startServer();
     await startPartialUpload(server);
     vi.setSystemTime(Date.now() + 48 * 60 * 60_000);

@@ -16,7 +16,7 @@ test('createGlossEntries lists آ under ا', () => {
   expect(entries.map((entry) => entry.letter)).toEqual(['ا', 'ا', 'پ', 'م', 'م']);
 });
 
-test('createGlossEntries links headwords that differ only in marks, and not آ with ا', () => {
+test('createGlossEntries links exactly the headwords that differ only in marks', () => {
   expect(entries.map((entry) => entry.otherSenseIds)).toEqual([[], [], [], ['g1'], ['g0']]);
 });
 
