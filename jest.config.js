@@ -11,6 +11,11 @@ function createPlatformProject(platform, testPattern) {
   return {
     ...createNodeProject(platform, testPattern),
     preset: `jest-expo/${platform}`,
+    // These packages ship ES modules.
+    transformIgnorePatterns: [
+      '/node_modules/(?!@?(react-native|expo|react-navigation|shopify|standard-navigation))',
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
   };
 }

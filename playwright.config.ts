@@ -34,6 +34,8 @@ export default defineConfig({
   webServer: {
     command: 'tsx dev/launcher/start-preview.ts',
     url: PREVIEW_URL,
+    // Tests contact loopback only: without a local copy or a cached checkout, they use the sample book.
+    env: { BOOK_REPOSITORY: './no-repository' },
     reuseExistingServer: !process.env.CI,
     timeout: 900_000,
     stdout: 'pipe',

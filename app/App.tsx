@@ -5,10 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ICON_FONT_FILES } from '@/components/ui/Icon';
 import { BookProvider } from '@/contexts/BookContext';
-import { BookTypeProvider } from '@/contexts/BookTypeContext';
+import { BookFontsProvider } from '@/contexts/BookFontsContext';
 import { DownloadsProvider } from '@/contexts/DownloadsContext';
 import { EntitlementProvider } from '@/contexts/EntitlementContext';
 import { FavoritesProvider } from '@/contexts/FavoritesContext';
+import { FontScaleProvider } from '@/contexts/FontScaleContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
 import { PlaybackProvider } from '@/contexts/PlaybackContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -36,11 +37,13 @@ export function App({ book, services }: AppProps): ReactNode {
     <ErrorBoundary>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <ServicesContext value={services}>
-            <BookProvider bookPackage={book}>
-              <UserStateProviders>{isReady && <RootNavigator />}</UserStateProviders>
-            </BookProvider>
-          </ServicesContext>
+          <FontScaleProvider>
+            <ServicesContext value={services}>
+              <BookProvider bookPackage={book}>
+                <UserStateProviders>{isReady && <RootNavigator />}</UserStateProviders>
+              </BookProvider>
+            </ServicesContext>
+          </FontScaleProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ErrorBoundary>
@@ -53,7 +56,7 @@ function UserStateProviders({ children }: { children: ReactNode }): ReactNode {
     <NoticeProvider>
       <UserDataProvider>
         <ThemeProvider>
-          <BookTypeProvider>
+          <BookFontsProvider>
             <EntitlementProvider>
               <FavoritesProvider>
                 <DownloadsProvider>
@@ -61,7 +64,7 @@ function UserStateProviders({ children }: { children: ReactNode }): ReactNode {
                 </DownloadsProvider>
               </FavoritesProvider>
             </EntitlementProvider>
-          </BookTypeProvider>
+          </BookFontsProvider>
         </ThemeProvider>
       </UserDataProvider>
     </NoticeProvider>

@@ -33,7 +33,15 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer direction="rtl" theme={navigationTheme} onReady={hideSplashScreen}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ title: t('appName'), headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          title: t('appName'),
+          headerShown: false,
+          animation,
+          // On iOS 26 the default takes every leftward drag, on a slider too.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Section" component={SectionScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />

@@ -4,7 +4,7 @@ import type { CoupletRange } from '@/lib/reading/couplet-range';
 export type RouteParams = {
   Home: undefined;
   Section: { sectionId: string };
-  /** Opens at `range`, which is highlighted briefly, or else at `coupletIndex`. */
+  /** Opens at `range`, which is highlighted briefly, at `coupletIndex`, or at the stored position. */
   Reader: { poemId: string; coupletIndex?: number; range?: CoupletRange | null };
   Favorites: undefined;
   Search: undefined;
@@ -14,7 +14,8 @@ export type RouteParams = {
   Downloads: { sectionId: string } | undefined;
   Settings: undefined;
   About: undefined;
-  Unlock: { sectionId: string };
+  /** Success returns to the previous screen, or replaces the Reader's poem with `nextPoemId`. */
+  Unlock: { sectionId: string; nextPoemId?: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

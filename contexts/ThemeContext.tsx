@@ -20,7 +20,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const theme = preference === 'system' ? systemTheme : THEMES[preference];
 
   useEffect(() => {
-    // Native views, such as the share sheet and the navigation bar, follow this color scheme.
+    // Native views, such as the share sheet and the text selection menu, follow this color scheme.
     Appearance.setColorScheme(
       preference === 'system' ? 'unspecified' : THEMES[preference].colorScheme,
     );

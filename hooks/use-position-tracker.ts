@@ -5,7 +5,7 @@ import { useUserData } from '@/contexts/UserDataContext';
 import { createPositionTracker, type PositionTracker } from '@/lib/reading/position-tracker';
 
 /** Also saves the position when the Reader gains or loses focus, and when the app's state changes. */
-export function usePositionTracker(poemId: string, initialIndex: number): PositionTracker {
+export function usePositionTracker(poemId: string, initialIndex?: number): PositionTracker {
   const { position } = useUserData();
   const [tracker] = useState(() => createPositionTracker(position, poemId, initialIndex));
   const isFocused = useIsFocused();

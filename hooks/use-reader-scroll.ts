@@ -1,9 +1,10 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type Ref, useEffect, useEffectEvent, useRef } from 'react';
+import { type Ref, useLayoutEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { clamp, type SharedValue, useReducedMotion, useSharedValue } from 'react-native-reanimated';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import type { Couplet } from '@/lib/book/book-package';
+import { useCoupletLayout } from './use-couplet-layout';
 import { usePositionTracker } from './use-position-tracker';
 
 /** Scroll events within this time after a programmatic scroll are attributed to that scroll. */
@@ -11,9 +12,11 @@ const PROGRAMMATIC_SCROLL_MS = 700;
 /** The recited couplet is kept at this fraction of the list's height. */
 const RECITED_VIEW_POSITION = 0.35;
 
-type ScrollProp = 'extraData' | 'initialScrollIndex' | 'onLoad' | 'onScroll' | 'onScrollBeginDrag';
+type ScrollProp = 'initialScrollIndex' | 'onLoad' | 'onScroll' | 'onScrollBeginDrag';
 
 export interface ReaderScroll {
+  /** Changes when every row is resized, so that the list mounts again at the current couplet. */
+  listKey: string;
   listProps: Pick<FlashListProps<Couplet>, ScrollProp> & { ref: Ref<FlashListRef<Couplet>> };
   /** The scrolled fraction of the poem, from 0 to 1. */
   progress: SharedValue<number>;
@@ -26,16 +29,22 @@ export interface ReaderScroll {
  */
 export function useReaderScroll(
   poemId: string,
-  initialIndex: number,
+  initialIndex: number | undefined,
   onUserScroll: () => void,
 ): ReaderScroll {
   const listRef = useRef<FlashListRef<Couplet>>(null);
-  const programmaticUntilMs = useRef(initialIndex > 0 ? Number.POSITIVE_INFINITY : 0);
+  const programmaticUntilMs = useRef(0);
   const tracker = usePositionTracker(poemId, initialIndex);
   const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
-  const { fontFamily, fontSize } = useBookType().verse;
-  const fontKey = `${fontFamily}:${fontSize}`;
+  const { fontFamily, fontSize } = useBookFonts().verse;
+  const listKey = [fontFamily, fontSize, useCoupletLayout()].join();
+  const [anchor, setAnchor] = useState({ listKey, index: tracker.getCoupletIndex() });
+  if (anchor.listKey !== listKey) setAnchor({ listKey, index: tracker.getCoupletIndex() });
+
+  useLayoutEffect(() => {
+    programmaticUntilMs.current = anchor.index > 0 ? Number.POSITIVE_INFINITY : 0;
+  }, [anchor]);
 
   function markProgrammaticScroll(): void {
     programmaticUntilMs.current = Date.now() + PROGRAMMATIC_SCROLL_MS;
@@ -55,31 +64,20 @@ export function useReaderScroll(
   }
 
   function scrollToRecitedCouplet(index: number): void {
+    if (index === tracker.getCoupletIndex()) return;
     markProgrammaticScroll();
     tracker.setCoupletIndex(index);
     const animated = !isMotionReduced;
     listRef.current?.scrollToIndex({ index, animated, viewPosition: RECITED_VIEW_POSITION });
   }
 
-  const restorePosition = useEffectEvent(() => {
-    const index = tracker.getCoupletIndex();
-    const isLoaded = Number.isFinite(programmaticUntilMs.current);
-    if (index === 0 || !isLoaded) return;
-    markProgrammaticScroll();
-    listRef.current?.scrollToIndex({ index });
-  });
-
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a font change resizes every row.
-  useEffect(() => restorePosition(), [fontKey]);
-
   return {
+    listKey,
     listProps: {
       ref: listRef,
-      // Makes the list measure its rows in the same commit, before the position is restored.
-      extraData: fontKey,
       // Scrolling to index 0 would hide the poem's title.
-      initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
-      onLoad: initialIndex > 0 ? markProgrammaticScroll : undefined,
+      initialScrollIndex: anchor.index > 0 ? anchor.index : undefined,
+      onLoad: anchor.index > 0 ? markProgrammaticScroll : undefined,
       onScroll: handleScroll,
       onScrollBeginDrag: handleScrollBeginDrag,
     },

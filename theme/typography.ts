@@ -1,6 +1,6 @@
 import { type BookFont, type FontFamily, NASTALIQ_FONT } from './fonts';
 
-export interface TypeStyle {
+export interface FontStyle {
   fontFamily: FontFamily;
   fontSize: number;
   lineHeight: number;
@@ -24,7 +24,7 @@ export const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Returns the style of `font` at the nominal `size`, before the font's own scale. */
-export function createBookStyle(font: BookFont, size: number): TypeStyle {
+export function createBookStyle(font: BookFont, size: number): FontStyle {
   const fontSize = size * font.scale;
   return {
     fontFamily: font.family,
@@ -34,6 +34,14 @@ export function createBookStyle(font: BookFont, size: number): TypeStyle {
   };
 }
 
-function createInterfaceStyle(fontFamily: FontFamily, fontSize: number): TypeStyle {
+export function scaleFontStyle(style: FontStyle, fontScale: number): FontStyle {
+  return {
+    ...style,
+    fontSize: style.fontSize * fontScale,
+    lineHeight: style.lineHeight * fontScale,
+  };
+}
+
+function createInterfaceStyle(fontFamily: FontFamily, fontSize: number): FontStyle {
   return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.6) };
 }

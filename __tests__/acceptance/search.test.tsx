@@ -22,5 +22,5 @@ test('5. a 1-character query runs no search and keeps the recent queries visible
   await typeQuery('ب');
 
   expect(getButton('باغبان')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /بیت/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /، بیت/ })).toBeNull();
 });

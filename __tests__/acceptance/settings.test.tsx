@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '@/__tests__/support/render-app';
 import { freePoem, getCouplet } from '@/__tests__/support/sample-content';
-import { openPoem, pressButton, pressRadio } from '@/__tests__/support/screen';
+import { openPoem, pressButton } from '@/__tests__/support/screen';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { BOOK_FONTS } from '@/theme/fonts';
@@ -11,8 +11,8 @@ test('11. the night theme and verse font 5 persist across a restart', async () =
   const fontLabel = joinLabels(t('settings.verseFont'), t(`settings.fonts.${BOOK_FONTS[5].id}`));
   await renderApp();
   await pressButton(t('settings.title'));
-  await pressRadio(t('settings.themes.night'));
-  await pressRadio(fontLabel);
+  await pressButton(t('settings.themes.night'));
+  await pressButton(fontLabel);
 
   await restartApp();
   await openPoem(freePoem);

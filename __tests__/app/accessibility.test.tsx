@@ -27,7 +27,7 @@ const PERSIAN_LABEL = /^[^A-Za-z0-9]+$/;
 beforeEach(() => renderApp({ storedData: { favorites: [createPoemFavorite(freePoem)] } }));
 
 function listControls() {
-  return screen.getAllByRole(/button|radio|switch/);
+  return screen.getAllByRole(/button|switch/);
 }
 
 describe.each([
@@ -91,5 +91,19 @@ test('a snackbar is announced', async () => {
 
   await swipeFavorite(freePoem);
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(t('favorites.removed'));
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    t('favorites.removed'),
+    { queue: true },
+  );
+});
+
+test('the actions of a repeated word have distinct labels', async () => {
+  await openPoem(freePoem);
+
+  const labels = getCoupletRow(7).props.accessibilityActions.map(({ label }) => label);
+
+  expect(labels.filter((label) => label.includes('روان'))).toEqual([
+    'معنی «روان»',
+    'معنی «روان»، بار ۲',
+  ]);
 });

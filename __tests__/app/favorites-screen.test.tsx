@@ -13,7 +13,6 @@ import {
   isTextExposed,
   listHighlightedCouplets,
   pressButton,
-  pressRadio,
   queryButton,
   queryUnlockTitle,
   runAccessibilityAction,
@@ -50,7 +49,7 @@ test.each([
 ] as const)('the %s filter lists only that kind', async (filter, expectedPoem) => {
   await openFavorites([poemFavorite, rangeFavorite]);
 
-  await pressRadio(t(`favorites.filter.${filter}`));
+  await pressButton(t(`favorites.filter.${filter}`));
 
   expect(listCardTitles()).toEqual([expectedPoem.title]);
 });
@@ -61,7 +60,7 @@ test.each([
 ] as const)('the %s filter has its own empty state', async (filter, otherFavorite) => {
   await openFavorites([otherFavorite]);
 
-  await pressRadio(t(`favorites.filter.${filter}`));
+  await pressButton(t(`favorites.filter.${filter}`));
 
   expect(screen.getByText(t(`favorites.emptyTitle.${filter}`))).toBeOnTheScreen();
 });

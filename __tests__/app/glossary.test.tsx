@@ -4,7 +4,6 @@ import { book } from '@/__tests__/support/sample-content';
 import {
   dispatchEvent,
   getButton,
-  HIGHLIGHT_STYLE,
   isTextExposed,
   listHighlightedCouplets,
   pressButton,
@@ -63,9 +62,12 @@ describe('Glossary Entry', () => {
   });
 
   test('highlights only the occurrence that has this sense', () => {
-    expect(within(getButton(freeCouplet.first)).getByText(/^روان\S*$/)).toHaveStyle(
-      HIGHLIGHT_STYLE,
+    const card = within(getButton(freeCouplet.first));
+    const highlightCounts = [freeCouplet.first, freeCouplet.second].map(
+      (hemistich) => within(card.getByText(hemistich)).queryAllByText('روان').length,
     );
+
+    expect(highlightCounts).toEqual([0, 1]);
   });
 
   test('a couplet opens the Reader there', async () => {

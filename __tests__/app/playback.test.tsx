@@ -5,6 +5,7 @@ import {
   emitEvent,
   type FakeServices,
   MEDIA_URL,
+  readStoredValue,
   renderApp,
 } from '@/__tests__/support/render-app';
 import { freePoem, getTrack } from '@/__tests__/support/sample-content';
@@ -12,6 +13,7 @@ import {
   dispatchEvent,
   getButton,
   getCoupletRow,
+  getGlossedWord,
   listHighlightedCouplets,
   openPoem,
   pressButton,
@@ -20,8 +22,21 @@ import {
   selectRange,
 } from '@/__tests__/support/screen';
 import { formatPoemName } from '@/lib/book/book-labels';
+import { POSITION_SAVE_DELAY_MS } from '@/lib/reading/position-tracker';
 import * as textSegments from '@/lib/reading/text-segments';
 import { t } from '@/locales/i18n';
+
+const mockKeepAwake = { lockCount: 0 };
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockKeepAwake.lockCount += 1;
+      return () => {
+        mockKeepAwake.lockCount -= 1;
+      };
+    }, []),
+}));
 
 const track = getTrack(freePoem);
 const RETURN_LABEL = t('playback.returnToPoem', { poem: formatPoemName(freePoem) });
@@ -32,7 +47,7 @@ function emitPosition(positionMs: number) {
   return emitEvent(() => player.emitUpdate('playing', positionMs));
 }
 
-test('a poem without a track says so and has no play button', async () => {
+test('a poem without a track shows a message in place of the controls', async () => {
   await renderApp({ book: sampleBook });
 
   await openPoem(freePoem);
@@ -121,6 +136,24 @@ describe('after Play', () => {
     await scrollList(getCoupletRow(0), 5);
 
     expect(getButton(t('playback.follow'))).toBeOnTheScreen();
+  });
+
+  test('a Reader in the back stack does not move the reading position', async () => {
+    await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+    await pressButton(t('reader.openInGlossary'));
+
+    await emitPosition(track.cues[9].startMs);
+    await advanceTimers(POSITION_SAVE_DELAY_MS);
+
+    expect((await readStoredValue('position')).coupletIndex).toBe(0);
+  });
+
+  test('the screen is kept awake until playback pauses', async () => {
+    expect(mockKeepAwake.lockCount).toBe(1);
+
+    await pressButton(t('playback.pause'));
+
+    expect(mockKeepAwake.lockCount).toBe(0);
   });
 
   test('a selection stops following', async () => {

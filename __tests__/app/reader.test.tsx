@@ -9,9 +9,11 @@ import {
   shortPoem,
 } from '@/__tests__/support/sample-content';
 import {
+  completePurchase,
   dispatchEvent,
   getCoupletRow,
   getGlossedWord,
+  isTextExposed,
   openPoem,
   pressButton,
   queryButton,
@@ -85,6 +87,16 @@ describe('Next and Previous', () => {
     await pressButton(t('reader.nextPoem'));
 
     expect(queryUnlockTitle()).toBeOnTheScreen();
+  });
+
+  test('a purchase from that Unlock replaces the poem with the next', async () => {
+    await openPoem(lastFreePoem);
+    await pressButton(t('reader.nextPoem'));
+
+    await completePurchase();
+
+    expect(screen.getByText(book.getCouplet('p107-0').second)).toBeOnTheScreen();
+    expect(isTextExposed(getCouplet(lastFreePoem, 0).second)).toBe(false);
   });
 
   test('closing that Unlock returns to the poem', async () => {

@@ -97,3 +97,11 @@ test('a position past the end of a shortened poem is clamped to its last couplet
 
   expect(getButton(t('home.continueReading'))).toHaveTextContent(/بیت ۵/);
 });
+
+test('opening the poem last read from its section keeps the position', async () => {
+  await renderApp({ storedData: { position: createPosition(freePoem, 20) } });
+
+  await openPoem(freePoem);
+
+  expect(await readStoredIndex()).toBe(20);
+});

@@ -9,7 +9,6 @@ import {
   isTextExposed,
   listHighlightedCouplets,
   pressButton,
-  pressRadio,
   typeQuery,
 } from '@/__tests__/support/screen';
 import { TEST_DATE } from '@/__tests__/support/stored-data';
@@ -20,7 +19,7 @@ const freeCouplet = book.getCouplet('p101-1');
 const lockedFirstMatch = book.getCouplet('p107-3');
 const lockedSecondMatch = book.getCouplet('p109-2');
 
-async function searchFor(query: string, options?: Parameters<typeof renderApp>[0]) {
+async function enterSearchQuery(query: string, options?: Parameters<typeof renderApp>[0]) {
   await renderApp(options);
   await pressButton(t('search.title'));
   await typeQuery(query);
@@ -31,8 +30,8 @@ async function readRecentTexts() {
 }
 
 test('results are grouped by section in book order', async () => {
-  await searchFor('آسمان');
-  await pressRadio(t('search.scope.verses'));
+  await enterSearchQuery('آسمان');
+  await pressButton(t('search.scope.verses'));
 
   const headings = screen
     .getAllByRole('heading', { name: /\(/ })
@@ -44,7 +43,7 @@ test('results are grouped by section in book order', async () => {
 });
 
 test('a verse result opens the Reader at its couplet', async () => {
-  await searchFor('آسمان');
+  await enterSearchQuery('آسمان');
 
   await pressButton(freeCouplet.first);
 
@@ -52,7 +51,7 @@ test('a verse result opens the Reader at its couplet', async () => {
 });
 
 test('going back from a result keeps the query', async () => {
-  await searchFor('آسمان');
+  await enterSearchQuery('آسمان');
   await pressButton(freeCouplet.first);
 
   await pressButton(t('common.back'));
@@ -61,22 +60,22 @@ test('going back from a result keeps the query', async () => {
 });
 
 test('the glossary scope lists no couplet', async () => {
-  await searchFor('روان');
+  await enterSearchQuery('روان');
 
-  await pressRadio(t('search.scope.glossary'));
+  await pressButton(t('search.scope.glossary'));
 
   expect(screen.getByRole('heading', { name: /\(/ })).toHaveTextContent(/^واژه‌نامه/);
 });
 
 test('a locked result does not expose its second hemistich', async () => {
-  await searchFor('آسمان');
+  await enterSearchQuery('آسمان');
 
   expect(getButton(lockedSecondMatch.first)).toBeOnTheScreen();
   expect(isTextExposed(lockedSecondMatch.second)).toBe(false);
 });
 
-test('only a locked result that matches in its second hemistich says so', async () => {
-  await searchFor('آسمان');
+test('only a locked result that matches in its second hemistich has the note', async () => {
+  await enterSearchQuery('آسمان');
 
   const note = new RegExp(t('book.inSecondHemistich'));
   expect(getButton(lockedSecondMatch.first)).toHaveTextContent(note);
@@ -84,7 +83,7 @@ test('only a locked result that matches in its second hemistich says so', async 
 });
 
 test('a locked result continues to its couplet after the purchase', async () => {
-  await searchFor('آسمان');
+  await enterSearchQuery('آسمان');
   await pressButton(lockedSecondMatch.first);
 
   await completePurchase();
@@ -93,26 +92,26 @@ test('a locked result continues to its couplet after the purchase', async () => 
 });
 
 test('more than 200 matches show the cap with the total', async () => {
-  await searchFor('مصراع', { book: createTestBook({ poemCount: 5, coupletCount: 50 }) });
+  await enterSearchQuery('مصراع', { book: createTestBook({ poemCount: 5, coupletCount: 50 }) });
 
   expect(screen.getByText('نمایش ۲۰۰ نتیجهٔ نخست از ۲۵۰ نتیجه')).toBeOnTheScreen();
 });
 
 test('no match shows the tip', async () => {
-  await searchFor('هواپیما (*\\');
+  await enterSearchQuery('هواپیما (*\\');
 
   expect(screen.getByText(t('search.nothingFoundTip'))).toBeOnTheScreen();
 });
 
 test('a near match is listed under the nothing-found message', async () => {
-  await searchFor('برافراشت بی طناب آسمان');
+  await enterSearchQuery('برافراشت بی طناب آسمان');
 
   expect(screen.getByText(t('search.nothingFound'))).toBeOnTheScreen();
   expect(getButton(freeCouplet.first)).toBeOnTheScreen();
 });
 
 describe('recent queries', () => {
-  beforeEach(() => searchFor('آسمان'));
+  beforeEach(() => enterSearchQuery('آسمان'));
 
   test('typing stores nothing', async () => {
     expect(await readRecentTexts()).toEqual([]);
@@ -134,7 +133,7 @@ describe('recent queries', () => {
 describe('a stored recent query', () => {
   const recentQueries = [{ text: 'آسمان', at: TEST_DATE }];
 
-  beforeEach(() => searchFor('', { storedData: { recentQueries } }));
+  beforeEach(() => enterSearchQuery('', { storedData: { recentQueries } }));
 
   test('runs when pressed', async () => {
     await pressButton('آسمان');

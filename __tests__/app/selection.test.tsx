@@ -96,3 +96,12 @@ test('a failed share shows a notice', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(t('selection.shareFailed'));
 });
+
+test('a failed copy shows a notice', async () => {
+  services.sharing.copyText.mockRejectedValue(new Error('Clipboard is unavailable'));
+  await selectRange(1);
+
+  await pressButton(t('selection.copy'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(t('selection.copyFailed'));
+});

@@ -2,15 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { advanceTimers, readStoredValue, renderApp } from '@/__tests__/support/render-app';
-import { book, freePoem, getCouplet } from '@/__tests__/support/sample-content';
+import { StatusBar, useColorScheme } from 'react-native';
 import {
-  dispatchEvent,
-  getButton,
-  openPoem,
-  pressButton,
-  pressRadio,
-} from '@/__tests__/support/screen';
+  advanceTimers,
+  readStoredValue,
+  renderApp,
+  setFontScale,
+} from '@/__tests__/support/render-app';
+import { book, freePoem, freeSection, getCouplet } from '@/__tests__/support/sample-content';
+import { dispatchEvent, getButton, openPoem, pressButton } from '@/__tests__/support/screen';
 import { createSettings } from '@/__tests__/support/stored-data';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '@/lib/settings/settings';
 import { t } from '@/locales/i18n';
@@ -95,7 +95,7 @@ test('the sheet in the Reader changes the verse font', async () => {
   await openPoem(freePoem);
   await pressButton(t('reader.appearance'));
 
-  await pressRadio(joinLabels(t('settings.verseFont'), t('settings.fonts.amiri')));
+  await pressButton(joinLabels(t('settings.verseFont'), t('settings.fonts.amiri')));
   await pressButton(t('common.close'));
 
   expect(screen.getByText(getCouplet(freePoem, 0).first)).toHaveStyle({
@@ -103,7 +103,7 @@ test('the sheet in the Reader changes the verse font', async () => {
   });
 });
 
-test('Restore without a purchase says so', async () => {
+test('Restore without a purchase shows the no-purchase message', async () => {
   await openSettings();
 
   await pressButton(t('unlock.restore'));
@@ -117,4 +117,26 @@ test('About credits each reciter in the package once', async () => {
   await pressButton(t('about.title'));
 
   expect(screen.getByText(book.audioTracks[0].reciter)).toBeOnTheScreen();
+});
+
+test('the night theme makes the status bar light', async () => {
+  await renderApp({ storedData: nightData });
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+});
+
+test('the system theme follows a dark phone', async () => {
+  jest.mocked(useColorScheme).mockReturnValue('dark');
+
+  await renderApp();
+
+  expect(screen.getByText(t('appName'))).toHaveStyle({ color: THEMES.night.colors.text });
+});
+
+test('system text at 200% doubles the font size and the line height', async () => {
+  setFontScale(2);
+
+  await renderApp();
+
+  expect(screen.getByText(freeSection.title)).toHaveStyle({ fontSize: 32, lineHeight: 52 });
 });

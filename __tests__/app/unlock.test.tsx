@@ -136,7 +136,7 @@ describe('purchase', () => {
   });
 });
 
-test('Restore without a purchase says so', async () => {
+test('Restore without a purchase shows the no-purchase message', async () => {
   await openUnlock();
 
   await pressButton(t('unlock.restore'));

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen } from '@testing-library/react-native';
-import { AppState, BackHandler } from 'react-native';
+import { AppState, BackHandler, Dimensions, useColorScheme } from 'react-native';
 import { App } from '@/app/App';
 import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
 import type { BookPackage } from '@/lib/book/book-package';
@@ -31,8 +31,14 @@ beforeEach(async () => {
   jest.clearAllMocks();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation(createSubscriber(backListeners));
   jest.spyOn(AppState, 'addEventListener').mockImplementation(createSubscriber(appStateListeners));
+  jest.mocked(useColorScheme).mockReturnValue('light');
+  setFontScale(1);
   await AsyncStorage.clear();
 });
+
+export function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale } });
+}
 
 export function createFakeServices() {
   return {

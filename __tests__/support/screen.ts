@@ -35,10 +35,6 @@ export function pressButton(label: string) {
   return dispatchEvent(getButton(label), 'press');
 }
 
-export function pressRadio(label: string) {
-  return dispatchEvent(screen.getByRole('radio', { name: label }), 'press');
-}
-
 export function typeQuery(text: string) {
   return dispatchEvent(screen.getByRole('searchbox'), 'changeText', text);
 }
@@ -93,7 +89,7 @@ export async function selectRange(anchorIndex: number, otherIndex = anchorIndex)
 
 /** The gesture itself needs real layout, and is covered in e2e/. */
 export function swipeFavorite(poem: Poem) {
-  return dispatchEvent(getButton(poem.title), 'swipeableOpen');
+  return dispatchEvent(getButton(poem.title), 'swipeableWillOpen');
 }
 
 export function queryUnlockTitle() {

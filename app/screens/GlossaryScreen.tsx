@@ -9,12 +9,14 @@ import { useBook } from '@/contexts/BookContext';
 import { t } from '@/locales/i18n';
 
 export function GlossaryScreen(): ReactNode {
-  const total = useBook().glossEntries.length;
+  const entryCount = useBook().glossEntries.length;
   const [inputText, setInputText] = useState('');
   const query = useDeferredValue(inputText.trim());
   return (
     <Screen
-      header={<Header title={t('glossary.title')} subtitle={t('glossary.total', { total })} />}
+      header={
+        <Header title={t('glossary.title')} subtitle={t('glossary.total', { total: entryCount })} />
+      }
     >
       <Toolbar>
         <QueryInput label={t('glossary.filter')} value={inputText} onChangeText={setInputText} />

@@ -6,7 +6,7 @@ import { useBook } from '@/contexts/BookContext';
 
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const book = useBook();
-  const { poemId, coupletIndex = 0, range = null } = route.params;
+  const { poemId, coupletIndex, range = null } = route.params;
   const poem = book.getPoem(poemId);
   return (
     <AccessGate key={poemId} section={book.getSection(poem.sectionId)}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
@@ -23,16 +23,16 @@ export function CoupletQuote({
   hasBorder = false,
 }: CoupletQuoteProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const { quote } = useBookType();
+  const { quote } = useBookFonts();
   const { first, second } = useVisibleCouplet(couplet);
   return (
-    <View style={hasBorder && styles.border}>
-      <AppText style={quote}>
+    <View style={[styles.quote, hasBorder && styles.border]}>
+      <AppText variant={quote}>
         <Highlights text={first} spans={highlights} />
         {second === null && t('common.ellipsis')}
       </AppText>
       {second !== null && (
-        <AppText style={[quote, styles.second]}>
+        <AppText variant={quote} style={styles.second}>
           <Highlights text={second} spans={highlights} textOffset={getSecondOffset(couplet)} />
         </AppText>
       )}
@@ -41,6 +41,8 @@ export function CoupletQuote({
 }
 
 const themedStyles = createThemedStyles((colors) => ({
+  // On a tablet the hemistichs would otherwise stand far apart.
+  quote: { maxWidth: 420 },
   border: { paddingStart: SPACING.md, borderStartWidth: 2, borderColor: colors.accent },
   second: { alignSelf: 'flex-end' },
 }));

@@ -13,7 +13,6 @@ export function NoFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
   const position = useResumePosition();
   const [firstPoem] = useBook().poems;
   const poemId = position?.poemId ?? firstPoem?.id;
-  const coupletIndex = position?.coupletIndex;
   return (
     <ScrollPage>
       <EmptyState
@@ -24,7 +23,7 @@ export function NoFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
         {poemId !== undefined && (
           <Button
             label={position ? t('home.continueReading') : t('favorites.startReading')}
-            onPress={() => navigation.navigate('Reader', { poemId, coupletIndex })}
+            onPress={() => navigation.navigate('Reader', { poemId })}
           />
         )}
       </EmptyState>

@@ -44,7 +44,7 @@ export function AlphabeticalList(): ReactNode {
         ref={listRef}
         rows={rows}
         initialScrollIndex={deferredJump.rowIndex}
-        keepsVisibleRows
+        maintainsScrollPosition
         onScroll={updateCurrentLetter}
       />
       <LetterStrip

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
 import { useBook } from '@/contexts/BookContext';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import type { GlossEntry } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
@@ -13,15 +13,15 @@ import { SenseLink } from './SenseLink';
 /** The headword with its meaning and other senses, above the couplets that use it. */
 export function EntryHeader({ entry }: { entry: GlossEntry }): ReactNode {
   const book = useBook();
-  const bookType = useBookType();
+  const bookFonts = useBookFonts();
   const otherSenses = entry.otherSenseIds.map(book.getGlossEntry);
   return (
     <View>
       <Card style={styles.card}>
-        <AppText role="heading" isCentered style={bookType.headword}>
+        <AppText role="heading" isCentered variant={bookFonts.headword}>
           {entry.headword}
         </AppText>
-        <AppText isCentered style={bookType.meaning}>
+        <AppText isCentered variant={bookFonts.meaning}>
           {entry.meaning}
         </AppText>
       </Card>

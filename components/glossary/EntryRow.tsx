@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Highlights } from '@/components/book/Highlights';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import type { GlossEntry } from '@/lib/book/book-package';
 import { findTextHighlights } from '@/lib/search/highlight';
 import { joinLabels } from '@/locales/labels';
@@ -19,7 +19,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, query = '', onOpen }: EntryRowProps): ReactNode {
   const navigation = useNavigation();
-  const bookType = useBookType();
+  const bookFonts = useBookFonts();
   const { headword, meaning } = entry;
 
   function openEntry(): void {
@@ -29,10 +29,10 @@ export function EntryRow({ entry, query = '', onOpen }: EntryRowProps): ReactNod
 
   return (
     <Control label={joinLabels(headword, meaning)} onPress={openEntry} style={styles.row}>
-      <AppText style={bookType.listHeadword}>
+      <AppText variant={bookFonts.listHeadword}>
         <Highlights text={headword} spans={findTextHighlights(headword, query)} />
       </AppText>
-      <AppText color="textMuted" style={bookType.meaning}>
+      <AppText color="textMuted" variant={bookFonts.meaning}>
         <Highlights text={meaning} spans={findTextHighlights(meaning, query)} />
       </AppText>
     </Control>

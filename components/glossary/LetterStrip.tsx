@@ -53,7 +53,7 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
             <AppText
               variant="captionStrong"
               color={letter === currentLetter ? 'onAccent' : 'accentText'}
-              allowFontScaling={false}
+              maxFontScale={1}
               style={[styles.letter, { fontSize }]}
             >
               {letter}

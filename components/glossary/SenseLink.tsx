@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { Icon } from '@/components/ui/Icon';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import type { GlossEntry } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 export function SenseLink({ entry }: { entry: GlossEntry }): ReactNode {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
-  const bookType = useBookType();
+  const bookFonts = useBookFonts();
   const label = t('glossary.definition', { headword: entry.headword, meaning: entry.meaning });
   return (
     <Control
@@ -20,7 +20,7 @@ export function SenseLink({ entry }: { entry: GlossEntry }): ReactNode {
       onPress={() => navigation.dispatch(StackActions.push('GlossaryEntry', { glossId: entry.id }))}
       style={styles.link}
     >
-      <AppText color="textMuted" style={[bookType.meaning, styles.label]}>
+      <AppText color="textMuted" variant={bookFonts.meaning} style={styles.label}>
         {label}
       </AppText>
       <Icon name="chevron-back" size={14} color="textSubtle" />

@@ -25,7 +25,7 @@ export function ContinueCard(): ReactNode {
     <Card style={styles.card}>
       <Control
         label={joinLabels(t('home.continueReading'), poem.title, location)}
-        onPress={() => navigation.navigate('Reader', { poemId, coupletIndex })}
+        onPress={() => navigation.navigate('Reader', { poemId })}
         style={styles.row}
       >
         <View style={styles.text}>

@@ -30,7 +30,7 @@ export function MiniPlayer({ excludedPoemId }: { excludedPoemId?: string }): Rea
   const note = STATUS_NOTES[status];
 
   const openPoem = (): void => {
-    const coupletIndex = selectRecitedIndex(playback.getState()) ?? 0;
+    const coupletIndex = selectRecitedIndex(playback.getState()) ?? undefined;
     navigation.navigate('Reader', { poemId: poem.id, coupletIndex });
   };
 

@@ -9,7 +9,7 @@ import { t } from '@/locales/i18n';
 
 export function AppearanceSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
-    <Sheet title={t('reader.appearance')} showsScreen onClose={onClose}>
+    <Sheet title={t('reader.appearance')} hasClearBackdrop onClose={onClose}>
       <ThemePicker />
       <FontSizeControl />
       <FontPicker setting="verseFont" />

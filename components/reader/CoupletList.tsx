@@ -51,7 +51,7 @@ export function CoupletList({
 
   return (
     <List
-      keepsVisibleRows
+      maintainsScrollPosition
       role="list"
       data={poem.coupletIds.map(book.getCouplet)}
       keyExtractor={(couplet) => couplet.id}

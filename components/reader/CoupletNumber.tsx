@@ -29,7 +29,7 @@ export function CoupletNumber({
       style={[styles.gutter, isStacked && styles.stackedGutter]}
     >
       {(isStacked || !isSaved) && (
-        <AppText variant="caption" color="textSubtle" allowFontScaling={false}>
+        <AppText variant="caption" color="textSubtle" maxFontScale={1}>
           {formatNumber(coupletIndex + 1)}
         </AppText>
       )}

@@ -1,5 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  type AccessibilityActionInfo,
+  Pressable,
+  View,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
@@ -52,13 +57,9 @@ export const CoupletRow = memo(function CoupletRow({
   );
   const isStacked = layout === 'stacked';
 
-  const wordActions = wordRefs.map((wordRef, wordIndex) => ({
-    name: String(wordIndex),
-    label: t('reader.wordMeaning', { word: getSpanText(couplet, wordRef) }),
-  }));
   const actions = isSelecting
     ? [{ name: 'select', label: t('selection.extend') }]
-    : [...wordActions, { name: 'select', label: t('selection.start') }];
+    : [...listWordActions(couplet), { name: 'select', label: t('selection.start') }];
 
   function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
     const wordRef = wordRefs[Number(nativeEvent.actionName)];
@@ -130,6 +131,16 @@ export const CoupletRow = memo(function CoupletRow({
     </Pressable>
   );
 });
+
+/** VoiceOver identifies an action by its label, so a repeated word is numbered. */
+function listWordActions(couplet: Couplet): AccessibilityActionInfo[] {
+  const words = couplet.wordRefs.map((wordRef) => getSpanText(couplet, wordRef));
+  return words.map((word, wordIndex) => {
+    const number = words.slice(0, wordIndex + 1).filter((other) => other === word).length;
+    const labelKey = number === 1 ? 'reader.wordMeaning' : 'reader.repeatedWordMeaning';
+    return { name: String(wordIndex), label: t(labelKey, { word, number }) };
+  });
+}
 
 const themedStyles = createThemedStyles((colors) => ({
   row: {

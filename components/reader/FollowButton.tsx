@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -23,8 +24,9 @@ export function FollowButton({
   onFollow,
   scrollToCouplet,
 }: FollowButtonProps): ReactNode {
+  const isFocused = useIsFocused();
   const recitedIndex = usePoemPlayback(poemId, (state) =>
-    isPlaybackActive(state.status) ? selectRecitedIndex(state) : null,
+    isFocused && isPlaybackActive(state.status) ? selectRecitedIndex(state) : null,
   );
   const handleRecitedIndex = useEffectEvent(scrollToCouplet);
 

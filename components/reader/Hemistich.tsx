@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, Text, type TextStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import type { WordRef } from '@/lib/book/book-package';
 import type { TextSegment } from '@/lib/reading/text-segments';
@@ -23,13 +23,15 @@ export function Hemistich({
   onWordLongPress,
 }: HemistichProps): ReactNode {
   const styles = useStyles(themedStyles);
-  const { verse } = useBookType();
+  const { verse } = useBookFonts();
   return (
-    <AppText style={[verse, style]}>
+    <AppText variant={verse} style={style}>
       {segments.map(({ text, span: wordRef }) =>
         wordRef ? (
           <Text
             key={wordRef.start}
+            // The default role, link, makes each word a separate TalkBack element.
+            accessibilityRole="none"
             onPress={() => onWordPress(wordRef)}
             onLongPress={onWordLongPress}
             style={[styles.word, wordRef === openWordRef && styles.openWord]}

@@ -21,7 +21,7 @@ interface PoemLink {
   openPoem(): void;
 }
 
-/** The quiet link above a poem's title. */
+/** The text link above a poem's title. */
 export function PreviousPoemLink({ poem }: { poem: Poem }): ReactNode {
   const { name, isLocked, openPoem } = usePoemLink(poem);
   const title = t('reader.previousPoem');
@@ -60,15 +60,14 @@ function usePoemLink(poem: Poem): PoemLink {
   const navigation = useNavigation();
   const section = useBook().getSection(poem.sectionId);
   const isLocked = useIsPoemLocked(poem.id);
-  // A locked poem opens as Unlock, and closing that must return to the current poem.
-  const createAction = isLocked ? StackActions.push : StackActions.replace;
-  return {
-    name: joinLabels(section.label, formatPoemName(poem)),
-    isLocked,
-    openPoem: () => {
-      if (navigation.isFocused()) navigation.dispatch(createAction('Reader', { poemId: poem.id }));
-    },
-  };
+
+  function openPoem(): void {
+    if (!navigation.isFocused()) return;
+    if (isLocked) navigation.navigate('Unlock', { sectionId: section.id, nextPoemId: poem.id });
+    else navigation.dispatch(StackActions.replace('Reader', { poemId: poem.id }));
+  }
+
+  return { name: joinLabels(section.label, formatPoemName(poem)), isLocked, openPoem };
 }
 
 const styles = StyleSheet.create({

@@ -22,7 +22,7 @@ const HIGHLIGHT_TIMEOUT_MS = 2500;
 
 interface ReaderProps {
   poem: Poem;
-  initialIndex: number;
+  initialIndex: number | undefined;
   /** Highlighted briefly after opening. */
   initialRange: CoupletRange | null;
 }
@@ -77,6 +77,7 @@ export function Reader({ poem, initialIndex, initialRange }: ReaderProps): React
     >
       <ProgressLine progress={scroll.progress} />
       <CoupletList
+        key={scroll.listKey}
         poem={poem}
         listProps={scroll.listProps}
         selection={selection}

@@ -18,7 +18,7 @@ export function ReaderHint(): ReactNode {
   if (!isVisible) return null;
   return (
     <View style={styles.hint}>
-      <AppText variant="detail" maxFontSizeMultiplier={1.5} style={styles.message}>
+      <AppText variant="detail" maxFontScale={1.5} style={styles.message}>
         {t('reader.hint')}
       </AppText>
       <Button variant="plain" label={t('reader.dismissHint')} onPress={() => setIsVisible(false)} />

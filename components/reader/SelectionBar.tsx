@@ -106,10 +106,9 @@ const themedStyles = createThemedStyles((colors) => ({
   action: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.xs,
-    minHeight: 64,
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceMuted,
   },

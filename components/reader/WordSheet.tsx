@@ -5,7 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBook } from '@/contexts/BookContext';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 
@@ -20,8 +21,9 @@ interface WordSheetProps extends WordOccurrence {
 
 export function WordSheet({ couplet, wordRef, onClose }: WordSheetProps): ReactNode {
   const navigation = useNavigation();
-  const bookType = useBookType();
+  const bookFonts = useBookFonts();
   const entry = useBook().getGlossEntry(wordRef.glossId);
+  useAnnouncement(t('glossary.definition', { headword: entry.headword, meaning: entry.meaning }));
 
   function openGlossaryEntry(): void {
     onClose();
@@ -29,8 +31,8 @@ export function WordSheet({ couplet, wordRef, onClose }: WordSheetProps): ReactN
   }
 
   return (
-    <Sheet title={entry.headword} titleStyle={bookType.headword} onClose={onClose}>
-      <AppText style={bookType.meaning}>{entry.meaning}</AppText>
+    <Sheet title={entry.headword} titleFont={bookFonts.headword} onClose={onClose}>
+      <AppText variant={bookFonts.meaning}>{entry.meaning}</AppText>
       <CoupletQuote couplet={couplet} highlights={[wordRef]} hasBorder />
       <Button
         variant="secondary"

@@ -7,7 +7,7 @@ import { PoemStar } from '@/components/favorites/PoemStar';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBook } from '@/contexts/BookContext';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
 import { formatCoupletId } from '@/lib/book/book';
 import { formatPoemName } from '@/lib/book/book-labels';
@@ -20,7 +20,7 @@ export function PoemRow({ poem }: { poem: Poem }): ReactNode {
   const styles = useStyles(themedStyles);
   const navigation = useNavigation();
   const book = useBook();
-  const { verse } = useBookType();
+  const { verse } = useBookFonts();
   const { first } = book.getCouplet(formatCoupletId(poem.id, 0));
   const track = book.findTrack(poem.audioId);
   return (
@@ -35,7 +35,7 @@ export function PoemRow({ poem }: { poem: Poem }): ReactNode {
         </AppText>
         <View style={styles.text}>
           <AppText variant="bodyStrong">{poem.title}</AppText>
-          <AppText color="textMuted" style={verse}>
+          <AppText color="textMuted" variant={verse}>
             {first}
           </AppText>
           {track && <DownloadNote audioId={track.id} />}

@@ -11,14 +11,16 @@ import { BOOK_FONTS } from '@/theme/fonts';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { createBookStyle } from '@/theme/typography';
 
-const NAME_SIZE = 18;
+const NAME_SIZE = 17;
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 export function FontPicker({ setting }: { setting: 'verseFont' | 'meaningFont' }): ReactNode {
   const styles = useStyles(themedStyles);
   const [selectedIndex, setSelectedIndex] = useSetting(setting);
-  const hasLargeText = useWindowDimensions().fontScale > 1.1;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
   return (
-    <View role="radiogroup" style={styles.grid}>
+    <View style={styles.grid}>
       {FONT_INDEXES.map((fontIndex) => {
         const font = BOOK_FONTS[fontIndex];
         const name = t(`settings.fonts.${font.id}`);
@@ -26,13 +28,12 @@ export function FontPicker({ setting }: { setting: 'verseFont' | 'meaningFont' }
         return (
           <Control
             key={font.id}
-            role="radio"
-            aria-checked={isSelected}
+            aria-selected={isSelected}
             label={joinLabels(t(`settings.${setting}`), name)}
             onPress={() => setSelectedIndex(fontIndex)}
-            style={[styles.option, hasLargeText && styles.wide, isSelected && styles.selected]}
+            style={[styles.option, hasTwoColumns && styles.wide, isSelected && styles.selected]}
           >
-            <AppText isCentered style={createBookStyle(font, NAME_SIZE)}>
+            <AppText isCentered variant={createBookStyle(font, NAME_SIZE)}>
               {name}
             </AppText>
           </Control>
@@ -50,7 +51,7 @@ const themedStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     minHeight: SIZE.button,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.track,
     borderRadius: RADIUS.card,
   },
   wide: { flexBasis: '45%' },

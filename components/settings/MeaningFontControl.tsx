@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBook } from '@/contexts/BookContext';
-import { useBookType } from '@/contexts/BookTypeContext';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -45,12 +45,12 @@ export function MeaningFontControl(): ReactNode {
 /** The meaning of the book's first glossed word. */
 function MeaningPreview(): ReactNode {
   const book = useBook();
-  const bookType = useBookType();
+  const bookFonts = useBookFonts();
   const wordRef = book.couplets.find(({ wordRefs }) => wordRefs.length > 0)?.wordRefs[0];
   if (!wordRef) return null;
   const { headword, meaning } = book.getGlossEntry(wordRef.glossId);
   return (
-    <AppText color="textMuted" style={bookType.meaning}>
+    <AppText color="textMuted" variant={bookFonts.meaning}>
       {t('glossary.definition', { headword, meaning })}
     </AppText>
   );

@@ -1,7 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { t } from '@/locales/i18n';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ADJUST_ACTIONS = [
+  { name: 'increment', label: t('common.increment') },
+  { name: 'decrement', label: t('common.decrement') },
+];
 
 export interface AdjustableProps {
   label: string;

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useFontScale } from '@/contexts/FontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { COMPACT_FONT_SCALE, type ColorName } from '@/theme/tokens';
-import { TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import {
+  type FontStyle,
+  scaleFontStyle,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/theme/typography';
 
-interface AppTextProps extends TextProps {
-  variant?: TextVariant;
+interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
+  /** The name of an interface style, or one of the book's styles. */
+  variant?: TextVariant | FontStyle;
   color?: ColorName;
   isCentered?: boolean;
   /** For bars and badges: one line, with a limited system font scale. */
   isCompact?: boolean;
+  maxFontScale?: number;
 }
 
 /**
@@ -21,17 +29,22 @@ export function AppText({
   color = 'text',
   isCentered = false,
   isCompact = false,
+  maxFontScale,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
+  const scaleLimit = maxFontScale ?? (isCompact ? COMPACT_FONT_SCALE : Number.POSITIVE_INFINITY);
+  const fontScale = Math.min(useFontScale(), scaleLimit);
+  const fontStyle = typeof variant === 'string' ? TEXT_VARIANTS[variant] : variant;
   return (
     <Text
+      // Android 14 scales a large lineHeight less than its fontSize, which clips tall fonts.
+      allowFontScaling={false}
       numberOfLines={isCompact ? 1 : undefined}
-      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
       style={[
         styles.text,
-        TEXT_VARIANTS[variant],
+        scaleFontStyle(fontStyle, fontScale),
         { color: colors[color] },
         isCentered && styles.centered,
         style,

@@ -23,7 +23,7 @@ export function Cover({ title, subtitle }: CoverProps): ReactNode {
             role="heading"
             variant={isLarge ? 'bookTitle' : 'poemTitle'}
             color="onCover"
-            allowFontScaling={false}
+            maxFontScale={1}
             isCentered
           >
             {title}
@@ -31,7 +31,7 @@ export function Cover({ title, subtitle }: CoverProps): ReactNode {
           <AppText
             variant="caption"
             color="coverAccent"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontScale={COMPACT_FONT_SCALE}
             isCentered
           >
             {subtitle}

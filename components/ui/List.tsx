@@ -17,13 +17,13 @@ export interface ListProps<Item> extends FlashListProps<Item> {
    * Holds the visible rows still when rows above them are measured, for a list that opens in the
    * middle. Elsewhere it would hide a row that is inserted at the top, as by Undo.
    */
-  keepsVisibleRows?: boolean;
+  maintainsScrollPosition?: boolean;
 }
 
 /** A virtualized list. Rows are recycled, so a row keeps no state of its own. */
 export function List<Item>({
   hasMargins = false,
-  keepsVisibleRows = false,
+  maintainsScrollPosition = false,
   ...listProps
 }: ListProps<Item>): ReactNode {
   const margin = hasMargins ? SPACING.lg : 0;
@@ -34,7 +34,7 @@ export function List<Item>({
       overrideProps={FIRST_RENDER_PROPS}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      maintainVisibleContentPosition={{ disabled: !keepsVisibleRows }}
+      maintainVisibleContentPosition={{ disabled: !maintainsScrollPosition }}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom }}
       {...listProps}
     />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { createThemedStyles, useStyles } from '@/hooks/use-styles';
-import { MAX_QUERY_LENGTH } from '@/lib/search/search';
+import { MAX_QUERY_LENGTH } from '@/lib/search/query';
 import { t } from '@/locales/i18n';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';

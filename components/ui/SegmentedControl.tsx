@@ -12,6 +12,7 @@ interface SegmentedControlProps<Option extends string> {
   onSelect(option: NoInfer<Option>): void;
 }
 
+/** The options are buttons with a selected state: VoiceOver speaks the radio role in English. */
 export function SegmentedControl<Option extends string>({
   options,
   selectedOption,
@@ -20,14 +21,13 @@ export function SegmentedControl<Option extends string>({
 }: SegmentedControlProps<Option>): ReactNode {
   const styles = useStyles(themedStyles);
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View style={styles.track}>
       {options.map((option) => {
         const isSelected = option === selectedOption;
         return (
           <Control
             key={option}
-            role="radio"
-            aria-checked={isSelected}
+            aria-selected={isSelected}
             label={getLabel(option)}
             onPress={() => onSelect(option)}
             style={styles.segment}

@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { type StyleProp, type TextStyle, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
@@ -19,6 +19,7 @@ import {
   SIZE,
   SPACING,
 } from '@/theme/tokens';
+import type { FontStyle } from '@/theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -26,9 +27,9 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easi
 
 interface SheetProps {
   title: string;
-  titleStyle?: StyleProp<TextStyle>;
+  titleFont?: FontStyle;
   /** Keeps the upper part of the screen visible and undimmed, so that changes to it can be seen. */
-  showsScreen?: boolean;
+  hasClearBackdrop?: boolean;
   /** Called after the closing animation. The parent then unmounts the sheet. */
   onClose(): void;
   children: ReactNode;
@@ -37,8 +38,8 @@ interface SheetProps {
 /** Opens when mounted. Pass it to `Screen` as `sheet`. */
 export function Sheet({
   title,
-  titleStyle,
-  showsScreen = false,
+  titleFont,
+  hasClearBackdrop = false,
   onClose,
   children,
 }: SheetProps): ReactNode {
@@ -64,8 +65,8 @@ export function Sheet({
       // A horizontal drag belongs to a slider in the content.
       activeOffsetY={[-SPACING.md, SPACING.md]}
       animationConfigs={ANIMATION_CONFIG}
-      maxDynamicContentSize={height * (showsScreen ? 0.6 : 0.85)}
-      backdropComponent={showsScreen ? ClearBackdrop : Backdrop}
+      maxDynamicContentSize={height * (hasClearBackdrop ? 0.6 : 0.85)}
+      backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
@@ -78,7 +79,7 @@ export function Sheet({
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.titleRow}>
-            <AppText role="heading" variant="title" style={[styles.title, titleStyle]}>
+            <AppText role="heading" variant={titleFont ?? 'title'} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" isFilled label={t('common.close')} onPress={closeSheet} />

@@ -14,7 +14,7 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** A swipe to the right past the threshold slides the card out and deletes it. */
+/** A swipe to the right past the threshold deletes on release. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles(themedStyles);
   return (
@@ -31,7 +31,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
           </View>
         </View>
       )}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={onDelete}
       containerStyle={styles.container}
     >
       {children}

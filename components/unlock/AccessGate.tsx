@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { isSectionAccessible } from '@/lib/access/access';
@@ -16,9 +17,11 @@ interface AccessGateProps {
  */
 export function AccessGate({ section, children }: AccessGateProps): ReactNode {
   const isLocked = !isSectionAccessible(section, useEntitlement());
-  // Stays true after a purchase, until Unlock has shown its success state.
+  const isFocused = useIsFocused();
+  // Stays true after a purchase, until the focused Unlock has shown its success state.
   const [wasLocked, setWasLocked] = useState(isLocked);
   if (isLocked && !wasLocked) setWasLocked(true);
+  if (!isLocked && wasLocked && !isFocused) setWasLocked(false);
 
   if (!isLocked && !wasLocked) return children;
   return <Unlock section={section} onContinue={() => setWasLocked(false)} />;

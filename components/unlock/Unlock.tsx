@@ -45,7 +45,7 @@ export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
             role="heading"
             variant="poemTitle"
             color="onCover"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            maxFontScale={COMPACT_FONT_SCALE}
             isCentered
           >
             {t('unlock.title')}

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import express from 'express';
 import { type Fault, sendFixture } from './send-fixture';
 
-export interface FixtureRequest {
+interface FixtureRequest {
   objectKey: string;
   range: string | undefined;
 }

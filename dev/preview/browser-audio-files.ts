@@ -9,18 +9,11 @@ import type { DownloadError } from '@/lib/downloads/download';
 
 const CACHE_NAME = 'toranj-audio';
 
-interface BrowserAudioFilesOptions {
-  /** The free space to report while no file is stored. Unlimited by default. */
-  freeBytes?: number;
-}
-
 /**
  * Stands in for expo-file-system, which has no web build. `AudioFiles` is synchronous, so the files
  * are blobs in memory, and each file moved to its final path is also written to Cache Storage.
  */
-export async function createBrowserAudioFiles({
-  freeBytes = Number.POSITIVE_INFINITY,
-}: BrowserAudioFilesOptions): Promise<AudioFiles> {
+export async function createBrowserAudioFiles(): Promise<AudioFiles> {
   const cache = await caches.open(CACHE_NAME);
   const filesByPath = new Map<string, { blob: Blob; uri: string }>();
 
@@ -50,8 +43,7 @@ export async function createBrowserAudioFiles({
   return {
     listFiles: () => [...filesByPath].map(([path, { blob }]) => ({ path, bytes: blob.size })),
     findUri: (path) => filesByPath.get(path)?.uri ?? null,
-    getFreeBytes: () =>
-      [...filesByPath.values()].reduce((bytes, { blob }) => bytes - blob.size, freeBytes),
+    getFreeBytes: () => Number.POSITIVE_INFINITY,
     createTransfer: (request) => createFetchTransfer(request, addFile),
     computeSha256: async (path) =>
       formatDigest(await crypto.subtle.digest('SHA-256', await getBlob(path).arrayBuffer())),

@@ -3,10 +3,10 @@
  * some libraries read `I18nManager.isRTL` once, at import.
  */
 
-import { Appearance, BackHandler, I18nManager, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, I18nManager, Platform } from 'react-native';
 
 const STYLE_RULES = `
-  * { user-select: none; text-underline-offset: 0.45em; text-decoration-thickness: 1px; }
+  * { user-select: none; text-underline-offset: 0.45em; }
   input { user-select: text; outline: none; }
   div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
 `;
@@ -40,6 +40,7 @@ if (Platform.OS === 'web') {
   applyRightToLeft();
   addStyleRules();
   mapEscapeToBack();
-  // A page has no native views to restyle.
+  // react-native-web lacks these two.
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   Appearance.setColorScheme = () => {};
 }

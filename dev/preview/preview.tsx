@@ -15,7 +15,7 @@ export async function createPreviewApp(book: BookPackage, mediaPort: string): Pr
   const deviceServices = createDeviceServices(billing, `http://${location.hostname}:${mediaPort}`);
   const browserServices = {
     ...deviceServices,
-    audioFiles: await createBrowserAudioFiles({}),
+    audioFiles: await createBrowserAudioFiles(),
     sharing: { ...deviceServices.sharing, shareText: async (text: string) => alert(text) },
   };
   const { services, switches } = await attachSwitches(browserServices, billing);

@@ -13,7 +13,7 @@ export const BILLING_OUTCOMES = [
 export const PURCHASE_STATUSES = ['notOwned', 'pending', 'owned'] as const;
 
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
-export type PurchaseStatus = (typeof PURCHASE_STATUSES)[number];
+type PurchaseStatus = (typeof PURCHASE_STATUSES)[number];
 
 export interface FakeBilling extends Billing {
   outcome: ValueStore<BillingOutcome>;

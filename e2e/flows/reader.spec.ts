@@ -5,7 +5,6 @@ import {
   getCoupletOffset,
   getCoupletRow,
   getFirstGlossedWord,
-  getRadio,
   getText,
   launchApp,
   openPoem,
@@ -55,7 +54,7 @@ test('the same couplet stays at the top while the font and its size change', asy
 
   for (let step = 0; step < 6; step += 1)
     await getButton(page, t('settings.increaseFontSize')).tap();
-  await getRadio(page, joinLabels(t('settings.verseFont'), t('settings.fonts.nastaliq'))).tap();
+  await getButton(page, joinLabels(t('settings.verseFont'), t('settings.fonts.nastaliq'))).tap();
 
   await expect.poll(() => getCoupletOffset(page, 15)).toBeCloseTo(0, -1);
 });

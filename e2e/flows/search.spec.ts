@@ -1,11 +1,11 @@
 import { expect, type Page, test } from '@playwright/test';
 import {
+  enterSearchQuery,
   getButton,
   getCoupletRow,
   getText,
   launchApp,
   openPoem,
-  searchFor,
 } from '@/e2e/support/app';
 import { freePoem, getCouplet } from '@/e2e/support/book';
 import { longPressElement } from '@/e2e/support/gestures';
@@ -19,11 +19,11 @@ function readLabelAtCenter(page: Page) {
 
 test('going back from a result keeps the scroll offset', async ({ page }) => {
   await launchApp(page);
-  await searchFor(page, 'که');
+  await enterSearchQuery(page, 'که');
   await expect.poll(() => readLabelAtCenter(page)).toContain('بیت');
   const initialLabel = await readLabelAtCenter(page);
   await page
-    .getByRole('button', { name: 'بیت' })
+    .getByRole('button', { name: '، بیت' })
     .nth(5)
     .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   const expectedLabel = await readLabelAtCenter(page);
@@ -45,7 +45,7 @@ test('a couplet copied from the Reader is found when pasted', async ({ page, con
   await expect(getText(page, t('selection.copied'))).toBeVisible();
   await page.reload();
 
-  await searchFor(page, await page.evaluate(() => navigator.clipboard.readText()));
+  await enterSearchQuery(page, await page.evaluate(() => navigator.clipboard.readText()));
 
   await expect(getButton(page, getCouplet(freePoem, 1).first)).toBeVisible();
   await expect(page.getByText(t('search.nothingFound'))).toBeHidden();

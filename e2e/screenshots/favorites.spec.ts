@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
-import { getButton, getRadio } from '@/e2e/support/app';
+import { getButton } from '@/e2e/support/app';
 import { book, freePoem, lockedPoem } from '@/e2e/support/book';
 import { startTouch, swipeElement } from '@/e2e/support/gestures';
 import { t } from '@/locales/i18n';
@@ -42,7 +42,7 @@ for (const [filter, favorite] of [
     { storedData: { favorites: [favorite] } },
     async (page) => {
       await openFavorites(page);
-      await getRadio(page, t(`favorites.filter.${filter}`)).tap();
+      await getButton(page, t(`favorites.filter.${filter}`)).tap();
     },
   );
 }

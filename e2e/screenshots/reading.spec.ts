@@ -21,7 +21,7 @@ async function scrollToPoemEnd(page: Page) {
   await page.mouse.wheel(0, 2000);
 }
 
-function storeLastCouplet(poemId = '') {
+function createEndPositionData(poemId = '') {
   const poem = book.getPoem(poemId);
   return { position: createPosition(poem, poem.coupletIds.length - 1) };
 }
@@ -39,12 +39,12 @@ captureScene('reader-hint', { storedData: { hasSeenReaderHint: false } }, (page)
 );
 captureScene(
   'reader-section-end',
-  { storedData: storeLastCouplet(freeSection.poemIds.at(-1)) },
+  { storedData: createEndPositionData(freeSection.poemIds.at(-1)) },
   scrollToPoemEnd,
 );
 captureScene(
   'reader-book-end',
-  { storedData: storeLastCouplet(book.poems.at(-1)?.id), switches: 'purchase=owned' },
+  { storedData: createEndPositionData(book.poems.at(-1)?.id), switches: 'purchase=owned' },
   scrollToPoemEnd,
 );
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_DATE } from '@/__tests__/support/stored-data';
-import { getButton, getRadio, searchFor } from '@/e2e/support/app';
+import { enterSearchQuery, getButton } from '@/e2e/support/app';
 import { book, freePoem, getCouplet } from '@/e2e/support/book';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -16,19 +16,23 @@ async function filterGlossary(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
 }
 
-captureScene('search-empty', {}, (page) => searchFor(page, ''));
-captureScene('search-recent', { storedData: { recentQueries } }, (page) => searchFor(page, ''));
-captureScene('search-results', {}, (page) => searchFor(page, 'اسمان'));
-captureScene('search-capped', {}, (page) => searchFor(page, 'که'));
-captureScene('search-nothing', {}, (page) => searchFor(page, 'هواپیما'));
-captureScene('search-near', {}, (page) =>
-  searchFor(page, `${getCouplet(freePoem, 0).first} هواپیما`),
+captureScene('search-empty', {}, (page) => enterSearchQuery(page, ''));
+captureScene('search-recent', { storedData: { recentQueries } }, (page) =>
+  enterSearchQuery(page, ''),
 );
-captureScene('search-locked', {}, (page) => searchFor(page, book.couplets.at(-1)?.second ?? ''));
+captureScene('search-results', {}, (page) => enterSearchQuery(page, 'اسمان'));
+captureScene('search-capped', {}, (page) => enterSearchQuery(page, 'که'));
+captureScene('search-nothing', {}, (page) => enterSearchQuery(page, 'هواپیما'));
+captureScene('search-near', {}, (page) =>
+  enterSearchQuery(page, `${getCouplet(freePoem, 0).first} هواپیما`),
+);
+captureScene('search-locked', {}, (page) =>
+  enterSearchQuery(page, book.couplets.at(-1)?.second ?? ''),
+);
 
 captureScene('search-glossary', {}, async (page) => {
-  await searchFor(page, 'شاه');
-  await getRadio(page, t('search.scope.glossary')).tap();
+  await enterSearchQuery(page, 'شاه');
+  await getButton(page, t('search.scope.glossary')).tap();
 });
 
 captureScene('glossary', {}, (page) => filterGlossary(page, ''));

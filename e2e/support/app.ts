@@ -36,10 +36,6 @@ export function getButton(page: Page, label: string) {
   return page.getByRole('button', { name: createLabelPattern(label) }).first();
 }
 
-export function getRadio(page: Page, label: string) {
-  return page.getByRole('radio', { name: label, exact: true });
-}
-
 export function getText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true }).first();
 }
@@ -66,7 +62,7 @@ export function getFirstGlossedWord(page: Page, poem: Poem) {
   };
 }
 
-export async function searchFor(page: Page, query: string) {
+export async function enterSearchQuery(page: Page, query: string) {
   await getButton(page, t('search.title')).tap();
   await page.getByRole('searchbox').fill(query);
 }

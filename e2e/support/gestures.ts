@@ -11,7 +11,7 @@ export async function getBox(locator: Locator) {
   return box;
 }
 
-/** Puts a finger down at `origin`, given as fractions of the element's width and height. */
+/** Dispatches touchStart at `origin`, given as fractions of the element's width and height. */
 export async function startTouch(locator: Locator, origin = { x: 0.5, y: 0.5 }) {
   const box = await getBox(locator);
   const x = box.x + box.width * origin.x;

@@ -1,6 +1,6 @@
 import type { Book } from '@/lib/book/book';
 
-export interface PaidContent {
+interface PaidContent {
   sectionCount: number;
   poemCount: number;
   coupletCount: number;

@@ -3,6 +3,10 @@ import { createValueStore, type ReadonlyStore, type ValueStore } from '@/lib/sto
 import type { Billing, BillingResult, BillingStatus } from './billing';
 
 export const PRICE_TIMEOUT_MS = 10_000;
+/** Allows for a sign-in or a payment form. A later purchase is found by the next check. */
+export const OWNERSHIP_TIMEOUT_MS = 10 * 60_000;
+
+const UNAVAILABLE: BillingResult = { status: 'unavailable' };
 
 export type PurchaseOperation = 'buy' | 'restore';
 
@@ -24,7 +28,7 @@ export function createPurchaseController(
 ): PurchaseController {
   const operation = createValueStore<PurchaseOperation | null>(null);
   const isPaymentPending = createValueStore(false);
-  let grantCount = 0;
+  let purchaseCount = 0;
 
   function saveEntitlement(purchaseToken: string | null): void {
     const verifiedAt = new Date().toISOString();
@@ -34,35 +38,36 @@ export function createPurchaseController(
   function applyResult(result: BillingResult): void {
     if (result.status === 'cancelled' || result.status === 'unavailable') return;
     isPaymentPending.replaceState(result.status === 'pending');
-    if (result.status !== 'owned') return;
-    grantCount += 1;
-    saveEntitlement(result.purchaseToken);
+    if (result.status !== 'notOwned') purchaseCount += 1;
+    if (result.status === 'owned') saveEntitlement(result.purchaseToken);
   }
 
   function fetchPrice(): Promise<string | null> {
-    return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve(null), PRICE_TIMEOUT_MS);
-      billing
-        .getPrice()
-        .then(resolve, () => resolve(null))
-        .finally(() => clearTimeout(timer));
-    });
+    return callStore(() => billing.getPrice(), null, PRICE_TIMEOUT_MS);
   }
 
   async function runOperation(requestedOperation: PurchaseOperation): Promise<BillingStatus> {
     if (operation.getState() !== null) return 'cancelled';
     operation.replaceState(requestedOperation);
-    const result = await callStore(() => billing[requestedOperation]());
+    const result = await callStore(
+      () => billing[requestedOperation](),
+      UNAVAILABLE,
+      OWNERSHIP_TIMEOUT_MS,
+    );
     applyResult(result);
     operation.replaceState(null);
     return result.status;
   }
 
   async function verifyEntitlement(): Promise<void> {
-    const initialGrantCount = grantCount;
-    const result = await callStore(() => billing.currentEntitlement());
-    // A purchase that completed while the check was in flight is newer than the check's result.
-    if (grantCount !== initialGrantCount) return;
+    const initialPurchaseCount = purchaseCount;
+    const result = await callStore(
+      () => billing.currentEntitlement(),
+      UNAVAILABLE,
+      OWNERSHIP_TIMEOUT_MS,
+    );
+    // A purchase reported while the check was in flight is newer than the check's result.
+    if (purchaseCount !== initialPurchaseCount) return;
     applyResult(result);
     if (result.status === 'notOwned' && entitlement.getState().full) saveEntitlement(null);
   }
@@ -70,10 +75,21 @@ export function createPurchaseController(
   return { operation, isPaymentPending, fetchPrice, runOperation, verifyEntitlement };
 }
 
-async function callStore(sendRequest: () => Promise<BillingResult>): Promise<BillingResult> {
+/** Resolves to `fallback` when the request fails or exceeds `timeoutMs`. */
+async function callStore<Result>(
+  sendRequest: () => Promise<Result>,
+  fallback: Result,
+  timeoutMs: number,
+): Promise<Result> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<Result>((resolve) => {
+    timer = setTimeout(() => resolve(fallback), timeoutMs);
+  });
   try {
-    return await sendRequest();
+    return await Promise.race([sendRequest(), timeout]);
   } catch {
-    return { status: 'unavailable' };
+    return fallback;
+  } finally {
+    clearTimeout(timer);
   }
 }

@@ -24,7 +24,7 @@ import {
 import { isTransferAllowed } from './download-status';
 import { reconcileDownloads } from './reconcile-downloads';
 
-export interface DownloadQueueDependencies {
+interface DownloadQueueDependencies {
   book: Book;
   files: AudioFiles;
   /** The persisted records. They are replaced when a state changes, never on progress. */
@@ -150,8 +150,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
   }
 
   /**
-   * The sockets of the previous network are dead, and their errors arrive either before or after
-   * this event. Both orders lead back to the queue.
+   * The sockets of the previous network are closed, and their errors arrive either before or after
+   * this event. Both orders requeue the job.
    */
   function handleConnectionChange(): void {
     for (const job of jobs.values()) job.suspend();

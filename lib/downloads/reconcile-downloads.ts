@@ -7,7 +7,7 @@ import { requeueRunningDownloads } from './download-schedule';
 
 /**
  * Returns the records that agree with the package and the disk, and removes every file that is not
- * a complete track. The disk decides which tracks are done, so lost records cost no file.
+ * a complete track. A complete file sets the state `done`, with or without a record.
  */
 export function reconcileDownloads(book: Book, records: Download[], files: AudioFiles): Download[] {
   const currentRecords = requeueRunningDownloads(records)

@@ -1,7 +1,7 @@
 const STALL_TIMEOUT_MS = 20_000;
 const TICK_MS = 1000;
 
-export interface StallTimer {
+interface StallTimer {
   restart(): void;
   stop(): void;
 }

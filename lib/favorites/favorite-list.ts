@@ -9,6 +9,7 @@ export interface Removal {
   favorite: Favorite;
   /** The favorite's index in the list when it was removed. */
   index: number;
+  removedAt: string;
 }
 
 export type FavoriteFilter = 'all' | Favorite['kind'];
@@ -19,12 +20,19 @@ export type FavoriteFilter = 'all' | Favorite['kind'];
  */
 export function restoreFavorites(favorites: Favorite[], removals: Removal[]): Favorite[] {
   let restoredFavorites = favorites;
-  for (const { favorite, index } of [...removals].reverse()) {
+  for (const { favorite, index, removedAt } of [...removals].reverse()) {
     const target = getFavoriteTarget(favorite);
-    restoredFavorites = restoredFavorites.filter((other) => !hasTarget(other, target));
+    restoredFavorites = restoredFavorites.filter(
+      (other) => other.createdAt < removedAt || !hasTarget(other, target),
+    );
     restoredFavorites.splice(index, 0, favorite);
   }
   return restoredFavorites;
+}
+
+/** Counts a target once, however often it was saved and removed again. */
+export function countRemovedFavorites(removals: Removal[]): number {
+  return restoreFavorites([], removals).length;
 }
 
 /** Keeps each favorite whose poem is in the package, and clamps ranges to the poem's length. */

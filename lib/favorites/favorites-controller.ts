@@ -38,7 +38,7 @@ export function createFavoritesController(
     const favorite = favorites.getState()[index];
     if (!favorite) return;
     favorites.replaceState(favorites.getState().filter((other) => other !== favorite));
-    removals.setValue([...getRemovals(), { favorite, index }]);
+    removals.setValue([...getRemovals(), { favorite, index, removedAt: new Date().toISOString() }]);
   }
 
   function undoRemovals(): void {

@@ -1,2 +1,2 @@
-/** `wifi` stands for every connection that is not cellular. */
+/** Any other type, such as a VPN, is `cellular` when it is metered and `wifi` otherwise. */
 export type Connection = 'wifi' | 'cellular' | 'offline';

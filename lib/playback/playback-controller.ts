@@ -20,7 +20,7 @@ import {
 /** An error further than this from the retried position is a new error, with its own retry. */
 const RETRY_WINDOW_MS = 10_000;
 
-export interface PlaybackDependencies {
+interface PlaybackDependencies {
   book: Book;
   player: AudioPlayer;
   settings: ReadonlyStore<Settings>;

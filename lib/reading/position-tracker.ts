@@ -13,12 +13,15 @@ export interface PositionTracker {
   flushPosition(): void;
 }
 
+/** Without `initialIndex`, the poem last read resumes and any other starts at 0. */
 export function createPositionTracker(
   position: ValueStore<ReadingPosition | null>,
   poemId: string,
-  initialIndex: number,
+  initialIndex?: number,
 ): PositionTracker {
-  let coupletIndex = initialIndex;
+  const storedPosition = position.getState();
+  const storedIndex = storedPosition?.poemId === poemId ? storedPosition.coupletIndex : 0;
+  let coupletIndex = initialIndex ?? storedIndex;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function setCoupletIndex(nextIndex: number): void {

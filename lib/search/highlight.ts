@@ -1,5 +1,6 @@
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { joinWords, removeSeparators, splitWords, type Word } from '@/lib/persian/normalize';
+import { joinHemistichs } from '@/lib/reading/text-segments';
 import { createNearTerms } from './near-matches';
 import { parseQuery } from './query';
 
@@ -63,8 +64,4 @@ function findMatchedWords(words: Word[], patterns: RegExp[]): Set<Word> {
 
 function countSpaces(text: string): number {
   return text.split(' ').length - 1;
-}
-
-function joinHemistichs({ first, second }: Couplet): string {
-  return `${first}\n${second}`;
 }

@@ -10,8 +10,6 @@ import { findNearCouplets } from './near-matches';
 import { MIN_QUERY_LENGTH, parseQuery, type Query } from './query';
 import { createTextIndex, type TextIndex } from './text-index';
 
-export { MAX_QUERY_LENGTH } from './query';
-
 export const MAX_RESULT_COUNT = 200;
 
 /** The rows that the glossary keeps when the verses alone would fill the results. */

@@ -16,9 +16,9 @@ export function listSpellings(words: string[]): string[][] {
 
 /** «به نام» and «بنام». */
 function respellBe(word: string, _previousWord?: string, nextWord?: string): string | null {
-  // «به از» (better than) is never joined, and «باز» is another word.
-  if (word === 'باز' || (word === 'به' && nextWord === 'از')) return null;
-  if (word === 'به') return nextWord === undefined ? null : 'ب';
+  // Before alef or «هر» the joined form is another word: «باز», «باید», «بهر».
+  if (word === 'به') return nextWord === undefined || /^(ا|هر$)/.test(nextWord) ? null : 'ب';
+  if (word === 'باز') return null;
   return /^ب../.test(word) ? `به ${word.slice(1)}` : null;
 }
 

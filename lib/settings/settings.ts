@@ -16,8 +16,7 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type FontIndex = Settings['verseFont'];
-export type PlaybackRate = Settings['playbackRate'];
+type PlaybackRate = Settings['playbackRate'];
 
 export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',

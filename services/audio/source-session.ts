@@ -10,7 +10,7 @@ export interface SourceSession extends Omit<AudioPlayer, 'load' | 'unload'> {
 
 /**
  * Loads `request.uri` paused, seeks once it has loaded, and only then plays, so a resumed track
- * never sounds from its beginning.
+ * does not play from position 0.
  */
 export function openSourceSession(player: NativePlayer, request: LoadRequest): SourceSession {
   let phase: 'loading' | 'ready' | 'failed' | 'closed' = 'loading';

@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { Connection } from '@/lib/network/connection';
 import { createValueStore, type ReadonlyStore } from '@/lib/store/store';
 
-/** An unknown connection permits streaming, and holds back Wi-Fi-only downloads. */
+/** An unknown connection permits streaming, and blocks Wi-Fi-only downloads. */
 const UNKNOWN_CONNECTION: Connection = 'cellular';
 
 /** Create one per process: `NetInfo.configure` removes every earlier listener. */
@@ -14,8 +14,10 @@ export function createConnectionStore(): ReadonlyStore<Connection> {
   return store;
 }
 
-function classifyConnection({ isConnected, type }: NetInfoState): Connection {
+function classifyConnection({ isConnected, type, details }: NetInfoState): Connection {
   if (isConnected === null) return UNKNOWN_CONNECTION;
   if (!isConnected) return 'offline';
-  return type === 'cellular' ? 'cellular' : 'wifi';
+  if (type === 'wifi') return 'wifi';
+  // A VPN hides the type of the underlying connection.
+  return type === 'cellular' || details?.isConnectionExpensive ? 'cellular' : 'wifi';
 }

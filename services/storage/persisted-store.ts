@@ -3,7 +3,7 @@ import { createValueStore, type ValueStore } from '@/lib/store/store';
 import { decodeRecord, encodeRecord } from './record-codec';
 import type { RecordFormat } from './record-formats';
 
-export type StorageFailure = 'read' | 'invalid' | 'write';
+type StorageFailure = 'read' | 'invalid' | 'write';
 export type StorageFailureListener = (failure: StorageFailure) => void;
 
 /** Loads one key into a store that writes every change back. Never rejects. */
@@ -23,7 +23,7 @@ export async function loadPersistedStore<Value>(
   const writeText = createWriter(format.key, isComplete ? null : storedText, onFailure);
   const store = createValueStore(reconcileValue(value));
   store.subscribe((state) => writeText(encodeRecord(format, state)));
-  // Writing the recovered value at once keeps the next launch from reporting the same damage.
+  // The recovered value is written at once, so that the next launch reports no failure.
   if (!isComplete) writeText(encodeRecord(format, value));
   return store;
 }

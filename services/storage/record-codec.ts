@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { RecordFormat } from './record-formats';
 
-export interface DecodedRecord<Value> {
+interface DecodedRecord<Value> {
   value: Value;
   /** False when `value` lacks some or all of the stored text's content. */
   isComplete: boolean;

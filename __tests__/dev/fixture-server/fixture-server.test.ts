@@ -27,7 +27,8 @@ test('the fixture server answers an unknown key with 404', async () => {
   expect((await fetch(`${server.baseUrl}/audio/unknown.mp3`)).status).toBe(404);
 });
 
-test('a delayed response has the complete body', async () => {
-  server.setFault('track.mp3', { type: 'delay', delayMs: 1 });
-  expect(await (await fetchTrack()).text()).toBe('0123456789');
+test('a delayed response does not arrive before its delay', async () => {
+  server.setFault('track.mp3', { type: 'delay', delayMs: 2000 });
+  const request = fetch(`${server.baseUrl}/audio/track.mp3`, { signal: AbortSignal.timeout(300) });
+  await expect(request).rejects.toMatchObject({ name: 'TimeoutError' });
 });

@@ -4,10 +4,10 @@ import { getVisibleCouplet, isPoemAccessible } from '@/lib/access/access';
 import { FREE_ENTITLEMENT } from '@/lib/access/entitlement';
 
 test.each([
-  ['a free poem in the free version', freePoem, FREE_ENTITLEMENT, true],
-  ['a paid poem in the free version', lockedPoem, FREE_ENTITLEMENT, false],
-  ['a paid poem in the full version', lockedPoem, FULL_ENTITLEMENT, true],
-])('isPoemAccessible decides %s', (_case, poem, entitlement, expectedAccess) => {
+  ['allows a free poem in the free version', freePoem, FREE_ENTITLEMENT, true],
+  ['denies a paid poem in the free version', lockedPoem, FREE_ENTITLEMENT, false],
+  ['allows a paid poem in the full version', lockedPoem, FULL_ENTITLEMENT, true],
+])('isPoemAccessible %s', (_case, poem, entitlement, expectedAccess) => {
   expect(isPoemAccessible(book, poem.id, entitlement)).toBe(expectedAccess);
 });
 

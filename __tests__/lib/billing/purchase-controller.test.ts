@@ -1,8 +1,15 @@
 import { FULL_ENTITLEMENT } from '@/__tests__/support/stored-data';
 import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
 import { FREE_ENTITLEMENT } from '@/lib/access/entitlement';
-import { createPurchaseController } from '@/lib/billing/purchase-controller';
+import type { BillingResult } from '@/lib/billing/billing';
+import { createPurchaseController, OWNERSHIP_TIMEOUT_MS } from '@/lib/billing/purchase-controller';
 import { createValueStore } from '@/lib/store/store';
+
+jest.useFakeTimers();
+
+function respondLateWithNotOwned() {
+  return new Promise<BillingResult>((resolve) => setTimeout(resolve, 1000, { status: 'notOwned' }));
+}
 
 function createHarness(initialEntitlement = FREE_ENTITLEMENT) {
   const billing = createFakeBilling();
@@ -43,10 +50,8 @@ test.each(['unavailable', 'error'] as const)(
 );
 
 test('a slow check does not undo a purchase made since it started', async () => {
-  jest.useFakeTimers();
   const { billing, entitlement, controller } = createHarness();
-  billing.currentEntitlement = () =>
-    new Promise((resolve) => setTimeout(resolve, 1000, { status: 'notOwned' }));
+  billing.currentEntitlement = respondLateWithNotOwned;
   controller.verifyEntitlement();
 
   await controller.runOperation('buy');
@@ -64,4 +69,26 @@ test('a declined payment is no longer pending after the next check', async () =>
   await controller.verifyEntitlement();
 
   expect(controller.isPaymentPending.getState()).toBe(false);
+});
+
+test('a slow check does not clear a payment that became pending since it started', async () => {
+  const { billing, controller } = createHarness();
+  billing.outcome.replaceState('pending');
+  billing.currentEntitlement = respondLateWithNotOwned;
+  controller.verifyEntitlement();
+
+  await controller.runOperation('buy');
+  await jest.runAllTimersAsync();
+
+  expect(controller.isPaymentPending.getState()).toBe(true);
+});
+
+test('an operation without an answer ends as unavailable after the timeout', async () => {
+  const { billing, controller } = createHarness();
+  billing.outcome.replaceState('timeout');
+  const statusPromise = controller.runOperation('restore');
+
+  await jest.advanceTimersByTimeAsync(OWNERSHIP_TIMEOUT_MS);
+
+  expect(await statusPromise).toBe('unavailable');
 });

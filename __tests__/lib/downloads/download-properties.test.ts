@@ -46,7 +46,7 @@ function expectValidSchedule({ files, connection, settings, records, queue, getS
   );
 }
 
-test('the queue runs every job that it may, and never more than two', async () => {
+test('the queue runs jobs exactly up to the concurrency limit', async () => {
   await assert(
     asyncProperty(sequences, async (sequence) => {
       const harness = startFakeQueue();

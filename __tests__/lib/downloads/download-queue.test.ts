@@ -47,11 +47,18 @@ test('enqueue persists any number of tracks with one write', () => {
   expect(onWrite).toHaveBeenCalledTimes(1);
 });
 
-test('progress and unrelated settings are not persisted', () => {
-  const { queue, files, records, updateSettings } = startFakeQueue();
+test('progress is not persisted', () => {
+  const { queue, files, records } = startFakeQueue();
   queue.enqueue([first]);
   const expectedRecords = records.getState();
   files.emitProgress(first, 0.5);
+  expect(records.getState()).toBe(expectedRecords);
+});
+
+test('an unrelated setting does not write the records', () => {
+  const { queue, records, updateSettings } = startFakeQueue();
+  queue.enqueue([first]);
+  const expectedRecords = records.getState();
   updateSettings({ fontSize: 20 });
   expect(records.getState()).toBe(expectedRecords);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
+import { createFavorite, type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
+import { countRemovedFavorites } from '@/lib/favorites/favorite-list';
 import {
   createFavoritesController,
   type FavoritesController,
@@ -102,4 +103,23 @@ test('removeFavorite offers no undo for an unknown id', () => {
   controller.removeFavorite('unknown');
 
   expect(controller.removals.getState()).toBeNull();
+});
+
+test('a target that is toggled off twice counts as one removed favorite', () => {
+  for (let toggleCount = 0; toggleCount < 4; toggleCount += 1)
+    controller.toggleFavorite(poemTarget);
+
+  expect(countRemovedFavorites(controller.removals.getState()?.value ?? [])).toBe(1);
+});
+
+test('undoRemovals keeps an older favorite that was clamped to the same range', () => {
+  const expectedFavorites = ['a', 'b'].map((id) =>
+    createFavorite(createRangeTarget(4, 4), id, '2020-01-01T00:00:00.000Z'),
+  );
+  controller = createFavoritesController(createValueStore(expectedFavorites), randomUUID);
+  controller.removeFavorite('a');
+
+  controller.undoRemovals();
+
+  expect(controller.favorites.getState()).toEqual(expectedFavorites);
 });

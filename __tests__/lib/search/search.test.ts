@@ -1,6 +1,7 @@
 import { createTestEntries } from '@/__tests__/support/gloss-entries';
 import { createTestIndex, listCoupletIndexes } from '@/__tests__/support/search';
-import { MAX_QUERY_LENGTH, MAX_RESULT_COUNT, searchBook } from '@/lib/search/search';
+import { MAX_QUERY_LENGTH } from '@/lib/search/query';
+import { MAX_RESULT_COUNT, searchBook } from '@/lib/search/search';
 
 const index = createTestIndex(
   [

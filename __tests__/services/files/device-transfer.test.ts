@@ -119,12 +119,17 @@ test('run does not repeat a task that completed while it was pausing', async () 
   expect(nativeTask.resume).not.toHaveBeenCalled();
 });
 
-test('dispose cancels and releases the task, and a later abort does not pause it', async () => {
+test('dispose cancels and releases the task', async () => {
+  const { transfer, nativeTask } = await startPendingTransfer();
+  transfer.dispose();
+  expect(nativeTask.cancel).toHaveBeenCalledTimes(1);
+  expect(nativeTask.release).toHaveBeenCalledTimes(1);
+});
+
+test('an abort after dispose does not pause the task', async () => {
   const { transfer, nativeTask, firstRun } = await startPendingTransfer();
   transfer.dispose();
   firstRun.abort();
-  expect(nativeTask.cancel).toHaveBeenCalledTimes(1);
-  expect(nativeTask.release).toHaveBeenCalledTimes(1);
   expect(nativeTask.pause).not.toHaveBeenCalled();
 });
 

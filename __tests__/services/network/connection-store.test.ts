@@ -36,3 +36,13 @@ test.each([
   listener({ type, isConnected, isInternetReachable: false } as NetInfoState);
   expect(store.getState()).toBe(expectedConnection);
 });
+
+test.each([
+  [true, 'cellular'],
+  [false, 'wifi'],
+])('a VPN with isConnectionExpensive %p is %s', (isConnectionExpensive, expectedConnection) => {
+  const store = createConnectionStore();
+  const [listener] = addEventListener.mock.calls[0];
+  listener({ type: 'vpn', isConnected: true, details: { isConnectionExpensive } } as NetInfoState);
+  expect(store.getState()).toBe(expectedConnection);
+});

@@ -5,10 +5,13 @@ import { loadUserData } from '@/services/storage/user-data';
 // A fixture holds what one release stored. It is never edited: a new format adds a migration.
 import formatV1 from './format-v1.json';
 
-test.each(Object.entries(formatV1))('%s in format 1 loads whole', async (key, envelope) => {
-  await AsyncStorage.setItem(key, JSON.stringify(envelope));
+test.each(Object.entries(formatV1))(
+  '%s in format 1 decodes without data loss',
+  async (key, envelope) => {
+    await AsyncStorage.setItem(key, JSON.stringify(envelope));
 
-  const userData = await loadUserData(book, jest.fn());
+    const userData = await loadUserData(book, jest.fn());
 
-  expect(userData[key.replace('toranj.', '')].getState()).toEqual(envelope.data);
-});
+    expect(userData[key.replace('toranj.', '')].getState()).toEqual(envelope.data);
+  },
+);

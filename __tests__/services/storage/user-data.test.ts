@@ -69,7 +69,7 @@ test('an unreadable value is not overwritten when its backup fails', async () =>
   expect(await AsyncStorage.getItem(FAVORITES_KEY)).toBe(truncatedText);
 });
 
-test('an invalid record costs only that record', async () => {
+test('loading discards only the invalid record', async () => {
   const invalidFavorite = { ...createRangeFavorite(freePoem, 3), fromIndex: 7 };
   const storedText = JSON.stringify({ version: 1, data: [invalidFavorite, validFavorite] });
 
@@ -78,7 +78,7 @@ test('an invalid record costs only that record', async () => {
   expect(favorites.getState()).toEqual([validFavorite]);
 });
 
-test('an invalid setting costs only that setting', async () => {
+test('loading discards only the invalid setting', async () => {
   const data = createSettings({ theme: 'night', fontSize: 99 });
 
   const { settings } = await loadWithText(

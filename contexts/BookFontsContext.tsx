@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BOOK_FONTS } from '@/theme/fonts';
-import { createBookStyle, type TypeStyle } from '@/theme/typography';
+import { createBookStyle, type FontStyle } from '@/theme/typography';
 import { useUserData } from './UserDataContext';
 import { useRequiredContext } from './use-required-context';
 
@@ -11,28 +11,25 @@ const LIST_HEADWORD_SCALE = 1.5;
 const HEADWORD_SIZE_INCREMENT = 18;
 
 /** The styles of the book's own text, from the font settings. */
-export type BookType = Record<
-  'verse' | 'quote' | 'headword' | 'listHeadword' | 'meaning',
-  TypeStyle
->;
+type BookFonts = Record<'verse' | 'quote' | 'headword' | 'listHeadword' | 'meaning', FontStyle>;
 
-const BookTypeContext = createContext<BookType | null>(null);
+const BookFontsContext = createContext<BookFonts | null>(null);
 
-export function BookTypeProvider({ children }: PropsWithChildren): ReactNode {
+export function BookFontsProvider({ children }: PropsWithChildren): ReactNode {
   const { settings } = useUserData();
   const verseFont = useStore(settings, (state) => BOOK_FONTS[state.verseFont]);
   const meaningFont = useStore(settings, (state) => BOOK_FONTS[state.meaningFont]);
   const fontSize = useStore(settings, (state) => state.fontSize);
-  const bookType: BookType = {
+  const bookFonts: BookFonts = {
     verse: createBookStyle(verseFont, fontSize),
     quote: createBookStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
     headword: createBookStyle(verseFont, fontSize + HEADWORD_SIZE_INCREMENT),
     listHeadword: createBookStyle(verseFont, fontSize * LIST_HEADWORD_SCALE),
     meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
   };
-  return <BookTypeContext value={bookType}>{children}</BookTypeContext>;
+  return <BookFontsContext value={bookFonts}>{children}</BookFontsContext>;
 }
 
-export function useBookType(): BookType {
-  return useRequiredContext(BookTypeContext, 'BookTypeContext');
+export function useBookFonts(): BookFonts {
+  return useRequiredContext(BookFontsContext, 'BookFontsContext');
 }
