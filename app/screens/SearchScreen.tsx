@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
-import { RecentQueries } from '@/components/search/RecentQueries';
 import { ResultList } from '@/components/search/ResultList';
 import { Header } from '@/components/ui/Header';
 import { QueryInput } from '@/components/ui/QueryInput';
@@ -45,11 +44,13 @@ export function SearchScreen(): ReactNode {
           onSelect={setScope}
         />
       </Toolbar>
-      {results ? (
-        <ResultList query={query} scope={scope} results={results} onOpen={submitQuery} />
-      ) : (
-        <RecentQueries onSelect={setQuery} />
-      )}
+      <ResultList
+        query={query}
+        scope={scope}
+        results={results}
+        onSelectQuery={setQuery}
+        onOpen={submitQuery}
+      />
     </Screen>
   );
 }

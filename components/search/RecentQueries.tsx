@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useUserData } from '@/contexts/UserDataContext';
 import { t } from '@/locales/i18n';
 
@@ -16,17 +15,15 @@ export function RecentQueries({ onSelect }: { onSelect(query: string): void }): 
   const queries = useStore(recentQueries);
   if (queries.length === 0) {
     return (
-      <ScrollPage>
-        <EmptyState
-          icon="search-outline"
-          title={t('search.introTitle')}
-          message={t('search.introMessage')}
-        />
-      </ScrollPage>
+      <EmptyState
+        icon="search-outline"
+        title={t('search.introTitle')}
+        message={t('search.introMessage')}
+      />
     );
   }
   return (
-    <ScrollPage>
+    <>
       <View style={styles.titleRow}>
         <Heading title={t('search.recent')} />
         <Button
@@ -44,7 +41,7 @@ export function RecentQueries({ onSelect }: { onSelect(query: string): void }): 
           />
         </Card>
       ))}
-    </ScrollPage>
+    </>
   );
 }
 

@@ -13,6 +13,7 @@ import { findCoupletHighlights, findNearHighlights } from '@/lib/search/highligh
 import { MAX_RESULT_COUNT, type SearchResults, type SearchScope } from '@/lib/search/search';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
+import { RecentQueries } from './RecentQueries';
 import { createResultRows, isGlossEntry, type ResultRow } from './result-rows';
 
 /** Each keystroke renders every mounted row again, so few are mounted beyond the viewport. */
@@ -21,23 +22,37 @@ const DRAW_DISTANCE = 80;
 interface ResultListProps {
   query: string;
   scope: SearchScope;
-  results: SearchResults;
+  /** Null while the query is too short. The list stays mounted, which speeds up the first results. */
+  results: SearchResults | null;
+  onSelectQuery(query: string): void;
   onOpen(): void;
 }
 
-export function ResultList({ query, scope, results, onOpen }: ResultListProps): ReactNode {
+export function ResultList({
+  query,
+  scope,
+  results,
+  onSelectQuery,
+  onOpen,
+}: ResultListProps): ReactNode {
   const book = useBook();
   const listRef = useScrollReset<ResultRow>(`${scope}:${query}`);
-  const findHighlights = results.totalCount === 0 ? findNearHighlights : findCoupletHighlights;
+  const findHighlights = results?.totalCount === 0 ? findNearHighlights : findCoupletHighlights;
   return (
     <List
       ref={listRef}
       hasMargins
       drawDistance={DRAW_DISTANCE}
-      data={createResultRows(book, results)}
+      data={results ? createResultRows(book, results) : []}
       keyExtractor={(row) => row.result.id}
       getItemType={(row) => (isGlossEntry(row.result) ? 'entry' : 'couplet')}
-      ListHeaderComponent={<ResultSummary totalCount={results.totalCount} />}
+      ListHeaderComponent={
+        results ? (
+          <ResultSummary totalCount={results.totalCount} />
+        ) : (
+          <RecentQueries onSelect={onSelectQuery} />
+        )
+      }
       renderItem={({ item: { result, heading, isLast } }) => (
         <>
           {heading !== null && <Heading title={heading} />}

@@ -3,6 +3,7 @@
 import type { Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 10;
+const RELEASE_DELAY_MS = 150;
 const LONG_PRESS_MS = 800;
 
 export async function getBox(locator: Locator) {
@@ -35,6 +36,8 @@ export async function startTouch(locator: Locator, origin = { x: 0.5, y: 0.5 }) 
 export async function swipeElement(locator: Locator, deltaX: number, deltaY = 0) {
   const touch = await startTouch(locator);
   await touch.moveBy(deltaX, deltaY);
+  // A release in motion starts a fling, and Chromium discards the next tap to stop it.
+  await locator.page().waitForTimeout(RELEASE_DELAY_MS);
   await touch.endTouch();
 }
 
