@@ -19,7 +19,8 @@ export async function createPreviewApp(book: BookPackage, mediaPort: string): Pr
     sharing: { ...deviceServices.sharing, shareText: async (text: string) => alert(text) },
   };
   const { services, switches } = await attachSwitches(browserServices, billing);
-  applySwitches(switches, location.search);
+  // At launch, a reinstall would reload the page without end.
+  applySwitches({ ...switches, 'app=reinstall': () => {} }, location.search);
   // Parameters after "#" apply without a reload.
   addEventListener('hashchange', () => applySwitches(switches, location.hash.slice(1)));
   return (
