@@ -5,7 +5,7 @@ import { useBook } from '@/contexts/BookContext';
 import { findAdjacentPoem } from '@/lib/book/book';
 import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
-import { SPACING } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { Ornament } from './Ornament';
 import { NextPoemLink, PreviousPoemLink } from './PoemLinks';
 
@@ -15,7 +15,7 @@ export function PoemHeader({ poem }: { poem: Poem }): ReactNode {
     <View>
       {previousPoem && <PreviousPoemLink poem={previousPoem} />}
       <View style={styles.title}>
-        <AppText role="heading" variant="poemTitle" isCentered>
+        <AppText role="heading" variant="poemTitle" maxFontScale={COMPACT_FONT_SCALE} isCentered>
           {poem.title}
         </AppText>
         <Ornament />

@@ -40,7 +40,7 @@ export function WordSheet({ couplet, wordRef, onClose }: WordSheetProps): ReactN
         label={t('reader.openInGlossary')}
         onPress={openGlossaryEntry}
       >
-        <AppText variant="caption" color="textSubtle" isCompact>
+        <AppText variant="caption" color="textSubtle">
           {t('reader.glossaryCount', { total: entry.coupletIds.length })}
         </AppText>
       </Button>
