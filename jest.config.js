@@ -7,10 +7,20 @@ function createNodeProject(displayName, testPattern) {
   return { ...sharedConfig, displayName, testMatch: [`<rootDir>/__tests__/${testPattern}`] };
 }
 
+/** As in Metro, React Compiler runs on the app's modules and not on its packages. */
+function createTransformer(platform, isNodeModule) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return ['babel-jest', { caller: { ...caller, isNodeModule } }];
+}
+
 function createPlatformProject(platform, testPattern) {
   return {
     ...createNodeProject(platform, testPattern),
     preset: `jest-expo/${platform}`,
+    transform: {
+      '/node_modules/.+\\.[jt]sx?$': createTransformer(platform, true),
+      '.+\\.tsx?$': createTransformer(platform, false),
+    },
     // These packages ship ES modules.
     transformIgnorePatterns: [
       '/node_modules/(?!@?(react-native|expo|react-navigation|shopify|standard-navigation))',
