@@ -35,7 +35,7 @@ export function RootNavigator(): ReactNode {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator
         screenOptions={{
-          title: t('appName'),
+          title: t('common.appName'),
           headerShown: false,
           animation,
           // On iOS 26 the default takes every leftward drag, on a slider too.

@@ -1,10 +1,10 @@
 import { createInstance } from 'i18next';
-import fa from './fa.json';
+import { MESSAGES } from './messages';
 import { formatNumber } from './numbers';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof fa };
+    resources: { translation: typeof MESSAGES };
   }
 }
 
@@ -13,7 +13,7 @@ const i18n = createInstance();
 // No message takes a `count` option, because it needs Intl.PluralRules, which Hermes lacks.
 i18n.init({
   lng: 'fa',
-  resources: { fa: { translation: fa } },
+  resources: { fa: { translation: MESSAGES } },
   initAsync: false,
   interpolation: { escapeValue: false },
 });

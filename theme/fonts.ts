@@ -25,7 +25,7 @@ export const FONT_FILES = {
 export type FontFamily = keyof typeof FONT_FILES;
 
 export interface BookFont {
-  /** The key of the font's name in locales/fa.json. */
+  /** The key of the font's name in locales/fa/settings.json. */
   id: string;
   family: FontFamily;
   /** Makes a hemistich equally wide in every font. */

@@ -130,7 +130,7 @@ test('the system theme follows a dark phone', async () => {
 
   await renderApp();
 
-  expect(screen.getByText(t('appName'))).toHaveStyle({ color: THEMES.night.colors.text });
+  expect(screen.getByText(t('common.appName'))).toHaveStyle({ color: THEMES.night.colors.text });
 });
 
 test('system text at 200% doubles the font size and the line height', async () => {

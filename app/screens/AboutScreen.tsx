@@ -25,7 +25,7 @@ export function AboutScreen(): ReactNode {
     <Screen header={<Header title={t('about.title')} />}>
       <ScrollPage>
         <View style={styles.cover}>
-          <Cover title={t('appName')} subtitle={versions} />
+          <Cover title={t('common.appName')} subtitle={versions} />
         </View>
         <Topic title={t('about.bookTitle')} text={t('about.book')} />
         <Topic title={t('about.textTitle')} text={t('about.text')} />

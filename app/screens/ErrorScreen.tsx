@@ -4,13 +4,13 @@ import { ScrollView } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Medallion } from '@/components/ui/Medallion';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 
 /** Renders outside every provider, so it uses the cover's colors, which both themes share. */
 export function ErrorScreen({ onRetry }: { onRetry(): void }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <StatusBar style="light" />
@@ -26,7 +26,7 @@ export function ErrorScreen({ onRetry }: { onRetry(): void }): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   screen: { backgroundColor: colors.cover },
   content: {
     flexGrow: 1,

@@ -26,7 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
     <Screen
       header={
-        <Header title={t('appName')} isRoot>
+        <Header title={t('common.appName')} isRoot>
           {HEADER_LINKS.map(({ route, icon, label }) => (
             <IconButton
               key={route}

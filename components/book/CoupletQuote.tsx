@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useBookFonts } from '@/contexts/BookFontsContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { getSecondOffset } from '@/lib/reading/text-segments';
 import { t } from '@/locales/i18n';
@@ -22,7 +22,7 @@ export function CoupletQuote({
   highlights = [],
   hasBorder = false,
 }: CoupletQuoteProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const { quote } = useBookFonts();
   const { first, second } = useVisibleCouplet(couplet);
   return (
@@ -40,7 +40,7 @@ export function CoupletQuote({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   // On a tablet the hemistichs would otherwise stand far apart.
   quote: { maxWidth: 420 },
   border: { paddingStart: SPACING.md, borderStartWidth: 2, borderColor: colors.accent },

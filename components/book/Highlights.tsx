@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { TextSpan } from '@/lib/book/book-package';
 import { splitText } from '@/lib/reading/text-segments';
 
@@ -12,7 +12,7 @@ interface HighlightsProps {
 
 /** The content of an `AppText`: `text` with its `spans` highlighted. */
 export function Highlights({ text, spans, textOffset }: HighlightsProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return splitText(text, spans, textOffset).map((segment) =>
     segment.span ? (
       <Text key={segment.span.start} style={styles.highlight}>
@@ -24,6 +24,6 @@ export function Highlights({ text, spans, textOffset }: HighlightsProps): ReactN
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   highlight: { color: colors.accentText, backgroundColor: colors.highlight },
 }));

@@ -6,12 +6,12 @@ import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';
 
-interface PoemStarProps {
+interface PoemFavoriteButtonProps {
   poem: Poem;
   outlineColor?: ColorName;
 }
 
-export function PoemStar({ poem, outlineColor }: PoemStarProps): ReactNode {
+export function PoemFavoriteButton({ poem, outlineColor }: PoemFavoriteButtonProps): ReactNode {
   const { toggleFavorite } = useFavoritesController();
   const target = { poemId: poem.id, range: null };
   const isFavorite = useIsFavorite(target);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { List, type ListProps } from '@/components/ui/List';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { type GlossaryRow, isLetterHeading } from '@/lib/glossary/letter-rows';
 import { SPACING } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
@@ -13,7 +13,7 @@ interface EntryListProps extends Omit<ListProps<GlossaryRow>, 'data' | 'renderIt
 }
 
 export function EntryList({ rows, query, ...listProps }: EntryListProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <List
       data={rows}
@@ -35,7 +35,7 @@ export function EntryList({ rows, query, ...listProps }: EntryListProps): ReactN
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   entry: { borderBottomWidth: 1, borderColor: colors.divider },
 }));

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Adjustable } from '@/components/ui/Adjustable';
 import { AppText } from '@/components/ui/AppText';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -19,7 +19,7 @@ interface LetterStripProps {
 
 /** The letters share the available height, and respond to a tap and to a drag along the strip. */
 export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const marginBottom = useBottomInset() + SPACING.sm;
   const [height, setHeight] = useState(0);
   const letterHeight = height / letters.length;
@@ -65,7 +65,7 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   strip: { paddingHorizontal: SPACING.xs },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', width: 26 },
   currentCell: { borderRadius: RADIUS.pill, backgroundColor: colors.accent },

@@ -4,13 +4,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { Icon } from '@/components/ui/Icon';
 import { useBookFonts } from '@/contexts/BookFontsContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { GlossEntry } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 export function SenseLink({ entry }: { entry: GlossEntry }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const bookFonts = useBookFonts();
   const label = t('glossary.definition', { headword: entry.headword, meaning: entry.meaning });
@@ -28,7 +28,7 @@ export function SenseLink({ entry }: { entry: GlossEntry }): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { BottomInsetContext } from '@/contexts/BottomInsetContext';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { Snackbars } from './Snackbars';
 
@@ -30,7 +30,7 @@ export function Screen({
   isFullWidth = false,
   children,
 }: ScreenProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const insets = useSafeAreaInsets();
   const hasMiniPlayer = useStore(usePlaybackController(), (state) => state.track !== null);
   const bottomInset = footer || hasMiniPlayer ? 0 : insets.bottom;
@@ -62,7 +62,7 @@ export function Screen({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1 },
   floating: {

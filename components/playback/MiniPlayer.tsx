@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
 import { selectRecitedIndex } from '@/hooks/use-playback';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatPoemLocation, formatPoemName } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -19,7 +19,7 @@ import { STATUS_NOTES } from './playback-labels';
 
 /** The compact player, shown while a track is loaded, except for the poem `excludedPoemId`. */
 export function MiniPlayer({ excludedPoemId }: { excludedPoemId?: string }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const book = useBook();
   const playback = usePlaybackController();
@@ -67,7 +67,7 @@ export function MiniPlayer({ excludedPoemId }: { excludedPoemId?: string }): Rea
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   container: { ...CONTENT_COLUMN, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   card: {
     flexDirection: 'row',

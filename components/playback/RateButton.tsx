@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useSetting } from '@/hooks/use-setting';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { getNextPlaybackRate } from '@/lib/settings/settings';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 export function RateButton(): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const [rate, setRate] = useSetting('playbackRate');
   return (
     <Control
@@ -26,7 +26,7 @@ export function RateButton(): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   button: { justifyContent: 'center' },
   pill: {
     alignItems: 'center',

@@ -7,7 +7,7 @@ import { useCoupletLayout } from '@/hooks/use-couplet-layout';
 import type { CoupletSelection } from '@/hooks/use-couplet-selection';
 import type { ReaderScroll } from '@/hooks/use-reader-scroll';
 import type { Poem } from '@/lib/book/book-package';
-import { findSavedRange, listSavedRanges } from '@/lib/favorites/favorite-list';
+import { findFavoriteRange, listFavoriteRanges } from '@/lib/favorites/favorite-list';
 import { type CoupletRange, createRange, isInRange } from '@/lib/reading/couplet-range';
 import type { ValueStore } from '@/lib/store/store';
 import { type CoupletHandlers, CoupletRow } from './CoupletRow';
@@ -32,7 +32,7 @@ export function CoupletList({
   const book = useBook();
   const layout = useCoupletLayout();
   const favorites = useStore(useFavoritesController().favorites);
-  const savedRanges = listSavedRanges(favorites, poem.id);
+  const favoriteRanges = listFavoriteRanges(favorites, poem.id);
   const isSelecting = selection.range !== null;
 
   // During a selection, a tap anywhere on a couplet sets the range.
@@ -41,7 +41,7 @@ export function CoupletList({
     onLongPress: (index) => selection.selectRange(createRange(index)),
     onNumberPress: (index) => {
       if (isSelecting) selection.extendSelection(index);
-      else selection.selectRange(findSavedRange(savedRanges, index) ?? createRange(index));
+      else selection.selectRange(findFavoriteRange(favoriteRanges, index) ?? createRange(index));
     },
     onWordPress: (couplet, wordRef) => {
       if (isSelecting) selection.extendSelection(couplet.index);
@@ -61,7 +61,7 @@ export function CoupletList({
         <CoupletRow
           couplet={couplet}
           layout={layout}
-          isSaved={savedRanges.some((range) => isInRange(range, couplet.index))}
+          isFavorite={favoriteRanges.some((range) => isInRange(range, couplet.index))}
           isSelected={isInRange(selection.range, couplet.index)}
           isSelecting={isSelecting}
           isHighlighted={isInRange(highlightedRange, couplet.index)}

@@ -8,7 +8,7 @@ import { SPACING } from '@/theme/tokens';
 
 interface CoupletNumberProps {
   coupletIndex: number;
-  isSaved: boolean;
+  isFavorite: boolean;
   /** A stacked couplet has room for both the number and the star. */
   isStacked: boolean;
   onPress(): void;
@@ -17,7 +17,7 @@ interface CoupletNumberProps {
 /** Not a screen reader element: the couplet's own action starts a selection. */
 export function CoupletNumber({
   coupletIndex,
-  isSaved,
+  isFavorite,
   isStacked,
   onPress,
 }: CoupletNumberProps): ReactNode {
@@ -28,12 +28,12 @@ export function CoupletNumber({
       onPress={onPress}
       style={[styles.gutter, isStacked && styles.stackedGutter]}
     >
-      {(isStacked || !isSaved) && (
+      {(isStacked || !isFavorite) && (
         <AppText variant="caption" color="textSubtle" maxFontScale={1}>
           {formatNumber(coupletIndex + 1)}
         </AppText>
       )}
-      {isSaved && <Icon name="star" size={13} color="accentIcon" />}
+      {isFavorite && <Icon name="star" size={13} color="accentIcon" />}
     </Pressable>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
 import { COUPLET_MARGIN, type CoupletLayout } from '@/lib/reading/couplet-layout';
@@ -30,7 +30,7 @@ export interface CoupletHandlers {
 interface CoupletRowProps {
   couplet: Couplet;
   layout: CoupletLayout;
-  isSaved: boolean;
+  isFavorite: boolean;
   isSelected: boolean;
   isSelecting: boolean;
   isHighlighted: boolean;
@@ -42,14 +42,14 @@ interface CoupletRowProps {
 export const CoupletRow = memo(function CoupletRow({
   couplet,
   layout,
-  isSaved,
+  isFavorite,
   isSelected,
   isSelecting,
   isHighlighted,
   openWordStore,
   handlers,
 }: CoupletRowProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const { poemId, index, first, second, wordRefs } = couplet;
   const isRecited = usePoemPlayback(poemId, (state) => selectRecitedIndex(state) === index);
   const openWordRef = useStore(openWordStore, (word) =>
@@ -89,7 +89,7 @@ export const CoupletRow = memo(function CoupletRow({
   const coupletNumber = (
     <CoupletNumber
       coupletIndex={index}
-      isSaved={isSaved}
+      isFavorite={isFavorite}
       isStacked={isStacked}
       onPress={() => handlers.onNumberPress(index)}
     />
@@ -102,7 +102,7 @@ export const CoupletRow = memo(function CoupletRow({
         formatCoupletNumber(index),
         first,
         second,
-        isSaved && t('favorites.saved'),
+        isFavorite && t('favorites.saved'),
         isRecited && t('playback.reciting'),
       )}
       aria-selected={isSelected}
@@ -142,7 +142,7 @@ function listWordActions(couplet: Couplet): AccessibilityActionInfo[] {
   });
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

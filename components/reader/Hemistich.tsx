@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, Text, type TextStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useBookFonts } from '@/contexts/BookFontsContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { WordRef } from '@/lib/book/book-package';
 import type { TextSegment } from '@/lib/reading/text-segments';
 
@@ -22,7 +22,7 @@ export function Hemistich({
   onWordPress,
   onWordLongPress,
 }: HemistichProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const { verse } = useBookFonts();
   return (
     <AppText variant={verse} style={style}>
@@ -46,7 +46,7 @@ export function Hemistich({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   word: { textDecorationLine: 'underline', textDecorationColor: colors.accentIcon },
   openWord: { color: colors.accentText, backgroundColor: colors.highlight },
 }));

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { SPACING } from '@/theme/tokens';
 
 export function Ornament(): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <View style={styles.row}>
       <View style={styles.line} />
@@ -14,7 +14,7 @@ export function Ornament(): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
   line: { width: 56, height: 1, backgroundColor: colors.accent },
   diamond: {

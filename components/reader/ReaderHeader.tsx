@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PoemStar } from '@/components/favorites/PoemStar';
+import { PoemFavoriteButton } from '@/components/favorites/PoemFavoriteButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
@@ -31,7 +31,7 @@ export function ReaderHeader({ poem, onOpenAppearance }: ReaderHeaderProps): Rea
         label={t('reader.sharePoem')}
         onPress={() => shareText(formatShareText(book, poem))}
       />
-      <PoemStar poem={poem} />
+      <PoemFavoriteButton poem={poem} />
     </Header>
   );
 }

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { useUserData } from '@/contexts/UserDataContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 
 /** Teaches the tap and the long press, once: it stays until it is dismissed or unmounted. */
 export function ReaderHint(): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const { hasSeenReaderHint } = useUserData();
   const [isVisible, setIsVisible] = useState(() => !hasSeenReaderHint.getState());
 
@@ -26,7 +26,7 @@ export function ReaderHint(): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   hint: {
     flexDirection: 'row',
     alignItems: 'center',

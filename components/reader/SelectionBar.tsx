@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController, useIsFavorite } from '@/contexts/FavoritesContext';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
 import { findCueStartMs } from '@/lib/playback/cues';
@@ -32,7 +32,7 @@ interface SelectionAction {
 }
 
 export function SelectionBar({ poem, range, onPlay, onDone }: SelectionBarProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const actions = useSelectionActions(poem, range, onPlay);
   return (
     <BottomBar>
@@ -101,7 +101,7 @@ function useSelectionActions(
   return actions;
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   action: {
     flex: 1,

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DownloadButton } from '@/components/downloads/DownloadButton';
 import { DownloadNote } from '@/components/downloads/DownloadNote';
-import { PoemStar } from '@/components/favorites/PoemStar';
+import { PoemFavoriteButton } from '@/components/favorites/PoemFavoriteButton';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBook } from '@/contexts/BookContext';
 import { useBookFonts } from '@/contexts/BookFontsContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletId } from '@/lib/book/book';
 import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
@@ -17,7 +17,7 @@ import { formatNumber } from '@/locales/numbers';
 import { SIZE, SPACING } from '@/theme/tokens';
 
 export function PoemRow({ poem }: { poem: Poem }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const book = useBook();
   const { verse } = useBookFonts();
@@ -42,12 +42,12 @@ export function PoemRow({ poem }: { poem: Poem }): ReactNode {
         </View>
       </Control>
       {track && <DownloadButton track={track} />}
-      <PoemStar poem={poem} outlineColor="textSubtle" />
+      <PoemFavoriteButton poem={poem} outlineColor="textSubtle" />
     </View>
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useSetting } from '@/hooks/use-setting';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { FONT_INDEXES } from '@/lib/settings/settings';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -15,7 +15,7 @@ const NAME_SIZE = 17;
 const MIN_FOUR_COLUMN_WIDTH = 360;
 
 export function FontPicker({ setting }: { setting: 'verseFont' | 'meaningFont' }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const [selectedIndex, setSelectedIndex] = useSetting(setting);
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
@@ -43,7 +43,7 @@ export function FontPicker({ setting }: { setting: 'verseFont' | 'meaningFont' }
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,

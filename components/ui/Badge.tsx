@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, icon }: BadgeProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <View style={styles.badge}>
       {icon && <Icon name={icon} size={13} color="accentText" />}
@@ -22,7 +22,7 @@ export function Badge({ label, icon }: BadgeProps): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

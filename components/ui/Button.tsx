@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { type ColorName, RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Control, type ControlProps } from './Control';
@@ -32,7 +32,7 @@ export function Button({
   children,
   ...controlProps
 }: ButtonProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const color = CONTENT_COLORS[variant];
   return (
     <Control
@@ -51,7 +51,7 @@ export function Button({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { RADIUS } from '@/theme/tokens';
 
 /** Consecutive rows form one card with dividers: only the first and last have rounded corners. */
@@ -10,7 +10,7 @@ interface CardProps extends ViewProps {
 }
 
 export function Card({ isFirst = true, isLast = true, style, ...viewProps }: CardProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <View
       style={[styles.card, isFirst && styles.first, isLast && styles.last, style]}
@@ -19,7 +19,7 @@ export function Card({ isFirst = true, isLast = true, style, ...viewProps }: Car
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   card: {
     backgroundColor: colors.surface,
     borderColor: colors.divider,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { COMPACT_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Medallion } from './Medallion';
@@ -13,7 +13,7 @@ interface CoverProps {
 }
 
 export function Cover({ title, subtitle }: CoverProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const isLarge = useWindowDimensions().width >= MIN_LARGE_TITLE_WIDTH;
   return (
     <View style={styles.cover}>
@@ -43,7 +43,7 @@ export function Cover({ title, subtitle }: CoverProps): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   cover: { padding: SPACING.sm, borderRadius: RADIUS.cover, backgroundColor: colors.cover },
   frame: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { CONTENT_COLUMN, SIZE, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -26,7 +26,7 @@ export function Header({
   leading,
   children,
 }: HeaderProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const insets = useSafeAreaInsets();
   return (
     <View style={[{ paddingTop: insets.top }, !isRoot && styles.divider]}>
@@ -55,7 +55,7 @@ function BackButton(): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   divider: { borderBottomWidth: 1, borderColor: colors.divider },
   row: {
     ...CONTENT_COLUMN,

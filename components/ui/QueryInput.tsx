@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { MAX_QUERY_LENGTH } from '@/lib/search/query';
 import { t } from '@/locales/i18n';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
@@ -21,7 +21,7 @@ export function QueryInput({
   onChangeText,
   ...inputProps
 }: QueryInputProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const { colors, colorScheme } = useTheme();
   return (
     <View style={styles.field}>
@@ -55,7 +55,7 @@ export function QueryInput({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',

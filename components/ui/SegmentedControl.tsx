@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Control } from './Control';
@@ -19,7 +19,7 @@ export function SegmentedControl<Option extends string>({
   getLabel,
   onSelect,
 }: SegmentedControlProps<Option>): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <View style={styles.track}>
       {options.map((option) => {
@@ -44,7 +44,7 @@ export function SegmentedControl<Option extends string>({
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
   segment: { flex: 1, padding: SPACING.xs },
   pill: {

@@ -9,7 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import {
   FLOATING_SHADOW,
@@ -43,7 +43,7 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
@@ -110,14 +110,14 @@ function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles(themedStyles).background]} />;
+  return <View style={[style, useStyles(styleSheets).background]} />;
 }
 
 function Handle(): ReactNode {
-  return <View style={useStyles(themedStyles).handle} />;
+  return <View style={useStyles(styleSheets).handle} />;
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   background: {
     borderTopStartRadius: RADIUS.sheet,
     borderTopEndRadius: RADIUS.sheet,

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Control } from './Control';
@@ -19,7 +19,7 @@ interface SnackbarProps {
 }
 
 export function Snackbar({ message, action }: SnackbarProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   useAnnouncement(message);
 
   return (
@@ -55,7 +55,7 @@ function Countdown({ timeoutMs, expiresAtMs }: Deadline): ReactNode {
   return <ProgressLine progress={progress} />;
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   shadow: { borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
   snackbar: { overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: colors.snackbar },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 50 },

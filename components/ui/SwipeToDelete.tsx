@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { RADIUS } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -16,7 +16,7 @@ interface SwipeToDeleteProps {
 
 /** A swipe to the right past the threshold deletes on release. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   return (
     <Swipeable
       // The library's "left" is the physical left in RTL too.
@@ -39,7 +39,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   container: { borderRadius: RADIUS.card },
   background: {
     flex: 1,

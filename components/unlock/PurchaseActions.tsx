@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { usePurchaseController } from '@/contexts/EntitlementContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePrice } from '@/hooks/use-price';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { BillingStatus } from '@/lib/billing/billing';
 import type { PurchaseOperation } from '@/lib/billing/purchase-controller';
 import { t } from '@/locales/i18n';
@@ -17,7 +17,7 @@ import { RADIUS, SPACING } from '@/theme/tokens';
 type Outcome = 'pending' | 'unavailable' | 'notOwned' | 'priceUnavailable';
 
 export function PurchaseActions(): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const purchases = usePurchaseController();
   const operation = useStore(purchases.operation);
   const isPaymentPending = useStore(purchases.isPaymentPending);
@@ -80,7 +80,7 @@ function getOutcome(
 }
 
 function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const message = t(`unlock.outcome.${outcome}`);
   const icon = outcome === 'pending' ? 'time-outline' : 'alert-circle-outline';
   useAnnouncement(message);
@@ -94,7 +94,7 @@ function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactNode {
   );
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   actions: { gap: SPACING.sm },
   message: {
     flexDirection: 'row',

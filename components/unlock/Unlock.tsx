@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Medallion } from '@/components/ui/Medallion';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useEntitlement } from '@/contexts/EntitlementContext';
-import { createThemedStyles, useStyles } from '@/hooks/use-styles';
+import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { Section } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { COMPACT_FONT_SCALE, CONTENT_COLUMN, RADIUS, SPACING } from '@/theme/tokens';
@@ -28,7 +28,7 @@ interface UnlockProps {
 }
 
 export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
-  const styles = useStyles(themedStyles);
+  const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -82,7 +82,7 @@ function BottomSpacer(): ReactNode {
   return <View style={{ height: useBottomInset() }} />;
 }
 
-const themedStyles = createThemedStyles((colors) => ({
+const styleSheets = createStyleSheets((colors) => ({
   statusBar: { backgroundColor: colors.cover },
   page: { flexGrow: 1 },
   hero: {

@@ -9,10 +9,10 @@ import { readSampleInputs } from '@/dev/sample-book/sample-book';
 import { loadAvailableInputs, writeDevBook } from './dev-book';
 import { serveRecordings } from './dev-media-store';
 import { assertPortAvailable, LOOPBACK_HOST } from './loopback-port';
+import { PREVIEW_PORT } from './preview-port';
 import { runExpo, runLauncher } from './processes';
 
-const PREVIEW_PORT = 8090;
-const MEDIA_PORT = 8091;
+const MEDIA_PORT = PREVIEW_PORT + 1;
 const OUTPUT_DIRECTORY = path.resolve('dev/generated/preview');
 
 async function exportApp(signal: AbortSignal): Promise<void> {

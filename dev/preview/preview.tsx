@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { App } from '@/app/App';
+import { attachOverrides, type DevOverrides } from '@/dev/stand-ins/dev-overrides';
 import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
-import { attachSwitches, type Switches } from '@/dev/stand-ins/switches';
 import type { BookPackage } from '@/lib/book/book-package';
 import { createDeviceServices } from '@/services/services';
 import { createBrowserAudioFiles } from './browser-audio-files';
@@ -18,11 +18,11 @@ export async function createPreviewApp(book: BookPackage, mediaPort: string): Pr
     audioFiles: await createBrowserAudioFiles(),
     sharing: { ...deviceServices.sharing, shareText: async (text: string) => alert(text) },
   };
-  const { services, switches } = await attachSwitches(browserServices, billing);
+  const { services, overrides } = await attachOverrides(browserServices, billing);
   // At launch, a reinstall would reload the page without end.
-  applySwitches({ ...switches, 'app=reinstall': () => {} }, location.search);
+  applyOverrides({ ...overrides, 'app=reinstall': () => {} }, location.search);
   // Parameters after "#" apply without a reload.
-  addEventListener('hashchange', () => applySwitches(switches, location.hash.slice(1)));
+  addEventListener('hashchange', () => applyOverrides(overrides, location.hash.slice(1)));
   return (
     <View {...DIRECTION_PROPS} style={StyleSheet.absoluteFill}>
       <App book={selectBookVariant(book)} services={services} />
@@ -30,8 +30,8 @@ export async function createPreviewApp(book: BookPackage, mediaPort: string): Pr
   );
 }
 
-function applySwitches(switches: Switches, parameters: string): void {
-  for (const [name, value] of new URLSearchParams(parameters)) switches[`${name}=${value}`]?.();
+function applyOverrides(overrides: DevOverrides, parameters: string): void {
+  for (const [name, value] of new URLSearchParams(parameters)) overrides[`${name}=${value}`]?.();
 }
 
 /** `?book=no-tracks` is the package without recitations; `?book=invalid` shows the error screen. */

@@ -10,13 +10,13 @@ const PURCHASE_KEY = 'fake-store.purchase';
 const CONNECTIONS: Connection[] = ['wifi', 'cellular', 'offline'];
 
 /** Actions by `name=value`, which is both the developer menu's title and the URL parameter. */
-export type Switches = Record<string, () => unknown>;
+export type DevOverrides = Record<string, () => unknown>;
 
-/** Returns `services` with a connection and free space that the returned switches can override. */
-export async function attachSwitches(
+/** Returns `services` with a connection and free space that the returned `overrides` control. */
+export async function attachOverrides(
   services: Services,
   billing: FakeBilling,
-): Promise<{ services: Services; switches: Switches }> {
+): Promise<{ services: Services; overrides: DevOverrides }> {
   await persistPurchase(billing);
   const connection = createValueStore(services.connection.getState());
   services.connection.subscribe(connection.replaceState);
@@ -34,11 +34,11 @@ export async function attachSwitches(
 
   return {
     services: { ...services, connection, audioFiles },
-    switches: {
-      ...createSwitches('billing', BILLING_OUTCOMES, billing.outcome),
-      ...createSwitches('purchase', PURCHASE_STATUSES, billing.purchase),
-      ...createSwitches('connection', CONNECTIONS, connection),
-      ...createSwitches('disk', ['normal', 'full'], disk),
+    overrides: {
+      ...createOverrides('billing', BILLING_OUTCOMES, billing.outcome),
+      ...createOverrides('purchase', PURCHASE_STATUSES, billing.purchase),
+      ...createOverrides('connection', CONNECTIONS, connection),
+      ...createOverrides('disk', ['normal', 'full'], disk),
       'app=reinstall': reinstallApp,
     },
   };
@@ -51,11 +51,11 @@ async function persistPurchase({ purchase }: FakeBilling): Promise<void> {
   purchase.subscribe((status) => AsyncStorage.setItem(PURCHASE_KEY, status));
 }
 
-function createSwitches<Value extends string>(
+function createOverrides<Value extends string>(
   name: string,
   values: readonly Value[],
   store: ValueStore<Value>,
-): Switches {
+): DevOverrides {
   return Object.fromEntries(
     values.map((value) => [`${name}=${value}`, () => store.replaceState(value)]),
   );

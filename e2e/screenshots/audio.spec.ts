@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_DATE } from '@/__tests__/support/stored-data';
-import { getButton, getCoupletRow, getText, openPoem, setSwitch } from '@/e2e/support/app';
+import { getButton, getCoupletRow, getText, openPoem, setOverride } from '@/e2e/support/app';
 import { book, freePoem, freeSection } from '@/e2e/support/book';
 import { startTouch, swipeElement } from '@/e2e/support/gestures';
 import type { Download } from '@/lib/downloads/download';
@@ -49,16 +49,18 @@ async function openActiveDownloads(page: Page) {
 
 const openDownloads = (page: Page) => getButton(page, t('downloads.title')).tap();
 
-captureScene('player-no-track', { switches: 'book=no-tracks' }, (page) => openPoem(page, freePoem));
+captureScene('player-no-track', { overrides: 'book=no-tracks' }, (page) =>
+  openPoem(page, freePoem),
+);
 captureScene('player-playing', {}, playToSecondCouplet);
-captureScene('player-offline', { switches: 'connection=offline' }, playPoem);
+captureScene('player-offline', { overrides: 'connection=offline' }, playPoem);
 
 captureScene('player-buffering', {}, async (page) => {
   await page.route(AUDIO_URL, () => {});
   await playPoem(page);
 });
 
-captureScene('player-failed', { switches: 'disk=full' }, async (page) => {
+captureScene('player-failed', { overrides: 'disk=full' }, async (page) => {
   await page.route(AUDIO_URL, (route) => route.fulfill({ status: 500 }));
   await playPoem(page);
   await getButton(page, t('downloads.action.download')).tap();
@@ -92,11 +94,11 @@ captureScene('player-compact', {}, async (page) => {
 captureScene('section-downloads', { storedData: { downloads } }, startDownloads);
 captureScene('downloads', { storedData: { downloads } }, openActiveDownloads);
 captureScene('downloads-empty', {}, openDownloads);
-captureScene('downloads-no-tracks', { switches: 'book=no-tracks' }, openDownloads);
+captureScene('downloads-no-tracks', { overrides: 'book=no-tracks' }, openDownloads);
 
 captureScene('downloads-waiting', {}, async (page) => {
   await openActiveDownloads(page);
-  await setSwitch(page, 'connection=cellular');
+  await setOverride(page, 'connection=cellular');
 });
 
 captureScene('downloads-delete-all', {}, async (page) => {

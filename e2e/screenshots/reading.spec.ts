@@ -28,7 +28,7 @@ function createEndPositionData(poemId = '') {
 
 captureScene('home-fresh', {});
 captureScene('home-continue', { storedData: { position: createPosition(longestPoem, 11) } });
-captureScene('error', { switches: 'book=invalid' });
+captureScene('error', { overrides: 'book=invalid' });
 captureScene('section', { storedData: { favorites } }, (page) =>
   getButton(page, freeSection.title).tap(),
 );
@@ -44,7 +44,7 @@ captureScene(
 );
 captureScene(
   'reader-book-end',
-  { storedData: createEndPositionData(book.poems.at(-1)?.id), switches: 'purchase=owned' },
+  { storedData: createEndPositionData(book.poems.at(-1)?.id), overrides: 'purchase=owned' },
   scrollToPoemEnd,
 );
 

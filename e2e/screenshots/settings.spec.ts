@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, setSwitch } from '@/e2e/support/app';
+import { getButton, setOverride } from '@/e2e/support/app';
 import { lockedSection } from '@/e2e/support/book';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
@@ -25,8 +25,8 @@ captureScene('about', {}, async (page) => {
 });
 
 captureScene('unlock', {}, openUnlock);
-captureScene('unlock-price-loading', { switches: 'billing=timeout' }, openUnlock);
-captureScene('unlock-no-price', { switches: 'billing=unavailable&book=no-tracks' }, openUnlock);
+captureScene('unlock-price-loading', { overrides: 'billing=timeout' }, openUnlock);
+captureScene('unlock-no-price', { overrides: 'billing=unavailable&book=no-tracks' }, openUnlock);
 
 captureScene('unlock-nothing-to-restore', {}, async (page) => {
   await openUnlock(page);
@@ -38,7 +38,7 @@ for (const outcome of ['timeout', 'pending', 'unavailable', 'success']) {
     await openUnlock(page);
     const buyButton = page.getByRole('button', { name: t('unlock.buy', { price: '' }) });
     await buyButton.waitFor();
-    await setSwitch(page, `billing=${outcome}`);
+    await setOverride(page, `billing=${outcome}`);
     await buyButton.tap();
   });
 }

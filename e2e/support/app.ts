@@ -11,11 +11,11 @@ import { getBox } from './gestures';
 export interface LaunchOptions {
   /** Stored before the first launch only, so a reload acts as a restart. */
   storedData?: StoredData;
-  /** The stand-in switches, as URL parameters. */
-  switches?: string;
+  /** The stand-in overrides, as URL parameters. */
+  overrides?: string;
 }
 
-export async function launchApp(page: Page, { storedData, switches = '' }: LaunchOptions = {}) {
+export async function launchApp(page: Page, { storedData, overrides = '' }: LaunchOptions = {}) {
   await page.addInitScript(
     (entries) => {
       if (sessionStorage.getItem('isSeeded')) return;
@@ -24,11 +24,11 @@ export async function launchApp(page: Page, { storedData, switches = '' }: Launc
     },
     createStoredEntries({ hasSeenReaderHint: true, ...storedData }),
   );
-  await page.goto(`/?${switches}`);
+  await page.goto(`/?${overrides}`);
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
-export async function setSwitch(page: Page, parameter: string) {
+export async function setOverride(page: Page, parameter: string) {
   await page.evaluate((hash) => location.assign(`#${hash}`), parameter);
 }
 

@@ -28,7 +28,7 @@ export function createPurchaseController(
 ): PurchaseController {
   const operation = createValueStore<PurchaseOperation | null>(null);
   const isPaymentPending = createValueStore(false);
-  let purchaseCount = 0;
+  let resultVersion = 0;
 
   function saveEntitlement(purchaseToken: string | null): void {
     const verifiedAt = new Date().toISOString();
@@ -38,18 +38,18 @@ export function createPurchaseController(
   function applyResult(result: BillingResult): void {
     if (result.status === 'cancelled' || result.status === 'unavailable') return;
     isPaymentPending.replaceState(result.status === 'pending');
-    if (result.status !== 'notOwned') purchaseCount += 1;
+    if (result.status !== 'notOwned') resultVersion += 1;
     if (result.status === 'owned') saveEntitlement(result.purchaseToken);
   }
 
   function fetchPrice(): Promise<string | null> {
-    return callStore(() => billing.getPrice(), null, PRICE_TIMEOUT_MS);
+    return callWithTimeout(() => billing.getPrice(), null, PRICE_TIMEOUT_MS);
   }
 
   async function runOperation(requestedOperation: PurchaseOperation): Promise<BillingStatus> {
     if (operation.getState() !== null) return 'cancelled';
     operation.replaceState(requestedOperation);
-    const result = await callStore(
+    const result = await callWithTimeout(
       () => billing[requestedOperation](),
       UNAVAILABLE,
       OWNERSHIP_TIMEOUT_MS,
@@ -60,14 +60,14 @@ export function createPurchaseController(
   }
 
   async function verifyEntitlement(): Promise<void> {
-    const initialPurchaseCount = purchaseCount;
-    const result = await callStore(
+    const initialResultVersion = resultVersion;
+    const result = await callWithTimeout(
       () => billing.currentEntitlement(),
       UNAVAILABLE,
       OWNERSHIP_TIMEOUT_MS,
     );
     // A purchase reported while the check was in flight is newer than the check's result.
-    if (purchaseCount !== initialPurchaseCount) return;
+    if (resultVersion !== initialResultVersion) return;
     applyResult(result);
     if (result.status === 'notOwned' && entitlement.getState().full) saveEntitlement(null);
   }
@@ -76,7 +76,7 @@ export function createPurchaseController(
 }
 
 /** Resolves to `fallback` when the request fails or exceeds `timeoutMs`. */
-async function callStore<Result>(
+async function callWithTimeout<Result>(
   sendRequest: () => Promise<Result>,
   fallback: Result,
   timeoutMs: number,

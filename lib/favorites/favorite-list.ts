@@ -51,14 +51,17 @@ export function listNewestFirst(favorites: Favorite[], filter: FavoriteFilter): 
   return favorites.filter(({ kind }) => filter === 'all' || kind === filter).reverse();
 }
 
-export function listSavedRanges(favorites: Favorite[], poemId: string): CoupletRange[] {
+export function listFavoriteRanges(favorites: Favorite[], poemId: string): CoupletRange[] {
   return favorites
     .filter((favorite) => favorite.poemId === poemId)
     .flatMap((favorite) => getFavoriteTarget(favorite).range ?? []);
 }
 
 /** Prefers the shortest range, because a longer one is reachable from its other couplets. */
-export function findSavedRange(ranges: CoupletRange[], coupletIndex: number): CoupletRange | null {
+export function findFavoriteRange(
+  ranges: CoupletRange[],
+  coupletIndex: number,
+): CoupletRange | null {
   const candidates = ranges.filter((range) => isInRange(range, coupletIndex));
   return candidates.sort((left, right) => getRangeLength(left) - getRangeLength(right))[0] ?? null;
 }

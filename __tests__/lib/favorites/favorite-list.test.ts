@@ -1,6 +1,10 @@
 import { book, freePoem, lockedPoem, shortPoem } from '@/__tests__/support/sample-content';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
-import { findSavedRange, listSavedRanges, reconcileFavorites } from '@/lib/favorites/favorite-list';
+import {
+  findFavoriteRange,
+  listFavoriteRanges,
+  reconcileFavorites,
+} from '@/lib/favorites/favorite-list';
 import { createRange } from '@/lib/reading/couplet-range';
 
 test('reconcileFavorites drops only the favorites of missing poems', () => {
@@ -24,18 +28,18 @@ test.each([
   },
 );
 
-test('listSavedRanges omits the whole poem and other poems', () => {
+test('listFavoriteRanges omits the whole poem and other poems', () => {
   const favorites = [
     createPoemFavorite(freePoem),
     createRangeFavorite(freePoem, 1, 2),
     createRangeFavorite(shortPoem, 3),
   ];
 
-  expect(listSavedRanges(favorites, freePoem.id)).toEqual([createRange(1, 2)]);
+  expect(listFavoriteRanges(favorites, freePoem.id)).toEqual([createRange(1, 2)]);
 });
 
-test('findSavedRange prefers the shortest range that contains the couplet', () => {
+test('findFavoriteRange prefers the shortest range that contains the couplet', () => {
   const ranges = [createRange(0, 9), createRange(3, 4), createRange(7)];
 
-  expect(findSavedRange(ranges, 4)).toEqual(createRange(3, 4));
+  expect(findFavoriteRange(ranges, 4)).toEqual(createRange(3, 4));
 });
