@@ -1,25 +1,11 @@
 import type { Page } from '@playwright/test';
-import { TEST_DATE } from '@/__tests__/support/stored-data';
-import { getButton, getCoupletRow, getText, openPoem, setOverride } from '@/e2e/support/app';
-import { book, freePoem, freeSection } from '@/e2e/support/book';
+import { getButton, getCoupletRow, getText, openPoem } from '@/e2e/support/app';
+import { freePoem } from '@/e2e/support/book';
 import { startTouch, swipeElement } from '@/e2e/support/gestures';
-import type { Download } from '@/lib/downloads/download';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
 const AUDIO_URL = '**/audio/*';
-const tracks = book.audioTracks.filter((track) => freeSection.poemIds.includes(track.poemId));
-
-function createDownload(trackIndex: number, fields: Partial<Download>): Download {
-  const { id: audioId, sha256 } = tracks[trackIndex];
-  const defaults = { state: 'queued', progress: 0, localPath: null, error: null } as const;
-  return { audioId, sha256, updatedAt: TEST_DATE, ...defaults, ...fields };
-}
-
-const downloads = [
-  createDownload(1, { state: 'paused' }),
-  createDownload(2, { state: 'failed', error: 'diskFull' }),
-];
 
 async function playPoem(page: Page) {
   await openPoem(page, freePoem);
@@ -32,22 +18,6 @@ async function playToSecondCouplet(page: Page) {
     .and(page.getByLabel(t('playback.reciting')))
     .waitFor();
 }
-
-/** Downloads the first track, and starts another whose response never arrives. */
-async function startDownloads(page: Page) {
-  await getButton(page, freeSection.title).tap();
-  await getButton(page, t('downloads.action.download')).tap();
-  await getButton(page, t('downloads.action.manage')).waitFor();
-  await page.route(AUDIO_URL, () => {});
-  await getButton(page, t('downloads.action.download')).tap();
-}
-
-async function openActiveDownloads(page: Page) {
-  await startDownloads(page);
-  await getButton(page, t('downloads.action.manage')).tap();
-}
-
-const openDownloads = (page: Page) => getButton(page, t('downloads.title')).tap();
 
 captureScene('player-no-track', { overrides: 'book=no-tracks' }, (page) =>
   openPoem(page, freePoem),
@@ -89,19 +59,4 @@ captureScene('player-follow', {}, async (page) => {
 captureScene('player-compact', {}, async (page) => {
   await playToSecondCouplet(page);
   await getButton(page, t('common.back')).tap();
-});
-
-captureScene('section-downloads', { storedData: { downloads } }, startDownloads);
-captureScene('downloads', { storedData: { downloads } }, openActiveDownloads);
-captureScene('downloads-empty', {}, openDownloads);
-captureScene('downloads-no-tracks', { overrides: 'book=no-tracks' }, openDownloads);
-
-captureScene('downloads-waiting', {}, async (page) => {
-  await openActiveDownloads(page);
-  await setOverride(page, 'connection=cellular');
-});
-
-captureScene('downloads-delete-all', {}, async (page) => {
-  await openActiveDownloads(page);
-  await getButton(page, t('downloads.deleteAll')).tap();
 });

@@ -1,8 +1,8 @@
 import type { AudioTrack } from '@/lib/book/book-package';
+import { createStallTimer } from '@/lib/timers/stall-timer';
 import { type AudioFiles, tryRemoveFile } from './audio-files';
 import type { DownloadError } from './download';
 import { createTemporaryPath, getLocalPath } from './download-paths';
-import { createStallTimer } from './stall-timer';
 
 interface DownloadJobOptions {
   track: AudioTrack;

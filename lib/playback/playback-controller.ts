@@ -2,11 +2,10 @@ import { isPoemAccessible } from '@/lib/access/access';
 import type { Entitlement } from '@/lib/access/entitlement';
 import type { Book } from '@/lib/book/book';
 import type { AudioTrack } from '@/lib/book/book-package';
-import type { DownloadsById } from '@/lib/downloads/download';
-import { createStallTimer } from '@/lib/downloads/stall-timer';
 import type { Connection } from '@/lib/network/connection';
 import type { Settings } from '@/lib/settings/settings';
 import { createValueStore, type ReadonlyStore } from '@/lib/store/store';
+import { createStallTimer } from '@/lib/timers/stall-timer';
 import type { AudioPlayer, PlayerError, PlayerUpdate } from './audio-player';
 import { getLockScreenMetadata } from './lock-screen-metadata';
 import {
@@ -26,7 +25,8 @@ interface PlaybackDependencies {
   settings: ReadonlyStore<Settings>;
   entitlement: ReadonlyStore<Entitlement>;
   connection: ReadonlyStore<Connection>;
-  downloads: ReadonlyStore<DownloadsById>;
+  /** Notifies when the result of `findLocalUri` may have changed. */
+  downloads: Pick<ReadonlyStore<unknown>, 'subscribe'>;
   getStreamUrl(track: AudioTrack): string;
   findLocalUri(track: AudioTrack): string | null;
 }
@@ -169,7 +169,7 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
 
   function replaceDeletedSource(): void {
     if (!loadedSource?.isLocal) return;
-    if (downloads.getState().get(loadedSource.track.id)?.state === 'done') return;
+    if (dependencies.findLocalUri(loadedSource.track) !== null) return;
     const { status, positionMs } = store.getState();
     if (isPlaybackActive(status)) loadTrack(loadedSource.track, positionMs);
     else unloadTrack({ status });

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { startTestQueue } from '@/__tests__/support/audio-harness';
 import { addTestTracks, createTestBook } from '@/__tests__/support/books';
+import { startTestQueue } from '@/__tests__/support/download-harness';
 import { installFakeCacheStorage } from '@/__tests__/support/fake-cache-storage';
 import { type FixtureServer, startFixtureServer } from '@/dev/fixture-server/fixture-server';
 import { createBrowserAudioFiles } from '@/dev/preview/browser-audio-files';

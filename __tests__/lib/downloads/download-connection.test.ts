@@ -1,5 +1,5 @@
 import { freeTracks } from '@/__tests__/support/audio-book';
-import { startFakeQueue } from '@/__tests__/support/audio-harness';
+import { startFakeQueue } from '@/__tests__/support/download-harness';
 
 const tracks = freeTracks.slice(0, 3);
 const [track] = tracks;

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { freeTracks } from '@/__tests__/support/audio-book';
-import { startFakeQueue } from '@/__tests__/support/audio-harness';
+import { startFakeQueue } from '@/__tests__/support/download-harness';
 
 jest.useFakeTimers();
 

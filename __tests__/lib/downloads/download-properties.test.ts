@@ -1,6 +1,6 @@
 import { array, assert, asyncProperty, constantFrom, tuple } from 'fast-check';
 import { freeTracks, paidTracks } from '@/__tests__/support/audio-book';
-import { startFakeQueue } from '@/__tests__/support/audio-harness';
+import { startFakeQueue } from '@/__tests__/support/download-harness';
 import type { AudioTrack } from '@/lib/book/book-package';
 import { getLocalPath } from '@/lib/downloads/download-paths';
 import { isTransferAllowed } from '@/lib/downloads/download-status';

@@ -1,5 +1,5 @@
 import { freeTracks, paidTracks } from '@/__tests__/support/audio-book';
-import { startFakeQueue } from '@/__tests__/support/audio-harness';
+import { startFakeQueue } from '@/__tests__/support/download-harness';
 import { downloadSchema } from '@/lib/downloads/download';
 import { getLocalPath } from '@/lib/downloads/download-paths';
 

@@ -1,5 +1,5 @@
 import { audioBook, freeTracks, paidTracks } from '@/__tests__/support/audio-book';
-import { startFakeQueue } from '@/__tests__/support/audio-harness';
+import { startFakeQueue } from '@/__tests__/support/download-harness';
 import { createFakeAudioFiles } from '@/__tests__/support/fake-audio-files';
 import {
   createDoneDownload,

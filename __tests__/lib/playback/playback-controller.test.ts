@@ -1,5 +1,5 @@
 import { audioBook, freeTracks, paidTracks } from '@/__tests__/support/audio-book';
-import { startTestPlayback } from '@/__tests__/support/audio-harness';
+import { startTestPlayback } from '@/__tests__/support/playback-harness';
 import { IDLE_PLAYBACK } from '@/lib/playback/playback-state';
 
 const [track, otherTrack] = freeTracks;

@@ -1,5 +1,5 @@
 import { freeTracks } from '@/__tests__/support/audio-book';
-import { startTestPlayback } from '@/__tests__/support/audio-harness';
+import { startTestPlayback } from '@/__tests__/support/playback-harness';
 
 jest.useFakeTimers();
 

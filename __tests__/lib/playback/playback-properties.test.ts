@@ -9,7 +9,7 @@ import {
   property,
 } from 'fast-check';
 import { freeTracks, paidTracks } from '@/__tests__/support/audio-book';
-import { startTestPlayback } from '@/__tests__/support/audio-harness';
+import { startTestPlayback } from '@/__tests__/support/playback-harness';
 import { isPoemAccessible } from '@/lib/access/access';
 import { isPlaybackActive } from '@/lib/playback/playback-state';
 import { PLAYBACK_RATES } from '@/lib/settings/settings';
@@ -45,7 +45,7 @@ const actions = oneof(
     (playbackRate) => (harness) => harness.updateSettings({ playbackRate }),
   ),
   boolean().map<Action>((isFull) => (harness) => harness.setFullVersion(isFull)),
-  tracks.map<Action>((track) => (harness) => harness.queue.remove(track.id)),
+  tracks.map<Action>((track) => (harness) => harness.deleteTrack(track)),
 );
 
 function expectPlayerMatchesState(harness: Harness) {

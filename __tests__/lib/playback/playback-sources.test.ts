@@ -1,5 +1,5 @@
 import { freeTracks } from '@/__tests__/support/audio-book';
-import { startTestPlayback } from '@/__tests__/support/audio-harness';
+import { startTestPlayback } from '@/__tests__/support/playback-harness';
 
 const [track, otherTrack] = freeTracks;
 
@@ -45,38 +45,38 @@ test('a restored connection clears the offline status without starting playback'
 });
 
 test('play resumes a paused stream from the file that was downloaded meanwhile', async () => {
-  const { playback, player, queue, files } = startTestPlayback();
+  const { playback, player, queue, downloadTrack } = startTestPlayback();
   playback.play(track, 7000);
   playback.pause();
-  queue.enqueue([track]);
-  await files.completeTransfer(track);
+  await downloadTrack(track);
   playback.play(track);
   expect(player.getSource()).toMatchObject({ uri: queue.findLocalUri(track), positionMs: 7000 });
 });
 
 test('deleting the playing file continues from the stream at the same position', () => {
-  const { player, queue, connection, getUrl } = startLocalPlayback();
+  const { player, deleteTrack, connection, getUrl } = startLocalPlayback();
   connection.replaceState('wifi');
-  queue.remove(track.id);
+  deleteTrack(track);
   expect(player.getSource()).toMatchObject({ uri: getUrl(track), positionMs: 7000 });
 });
 
 test('deleting the playing file without a connection reports offline', () => {
-  const { playback, queue } = startLocalPlayback();
-  queue.removeAll();
+  const { playback, deleteTrack } = startLocalPlayback();
+  deleteTrack(track);
   expect(playback.getState()).toEqual({ track, status: 'offline', positionMs: 7000 });
 });
 
 test('deleting the file of a paused track unloads it and keeps the position', () => {
-  const { playback, player, queue } = startLocalPlayback();
+  const { playback, player, deleteTrack } = startLocalPlayback();
   playback.pause();
-  queue.remove(track.id);
+  deleteTrack(track);
   expect(playback.getState()).toEqual({ track, status: 'paused', positionMs: 7000 });
   expect(player.getSource()).toBeNull();
 });
 
-test('a change to another download does not reload the playing file', () => {
-  const { player, queue } = startLocalPlayback();
-  queue.enqueue([otherTrack]);
+test('a change to another download does not reload the playing file', async () => {
+  const { player, connection, downloadTrack } = startLocalPlayback();
+  connection.replaceState('wifi');
+  await downloadTrack(otherTrack);
   expect(player.loadRequests).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { createStallTimer } from '@/lib/downloads/stall-timer';
+import { createStallTimer } from '@/lib/timers/stall-timer';
 
 jest.useFakeTimers();
 

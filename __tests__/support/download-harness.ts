@@ -5,12 +5,10 @@ import type { AudioFiles } from '@/lib/downloads/audio-files';
 import type { Download } from '@/lib/downloads/download';
 import { createDownloadQueue } from '@/lib/downloads/download-queue';
 import type { Connection } from '@/lib/network/connection';
-import { createPlaybackController } from '@/lib/playback/playback-controller';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/settings';
 import { createValueStore } from '@/lib/store/store';
 import { audioBook } from './audio-book';
 import { createFakeAudioFiles } from './fake-audio-files';
-import { createFakeAudioPlayer } from './fake-audio-player';
 
 interface HarnessOptions {
   book?: Book;
@@ -21,7 +19,7 @@ interface HarnessOptions {
   isFull?: boolean;
 }
 
-interface FakeHarnessOptions extends HarnessOptions {
+export interface FakeHarnessOptions extends HarnessOptions {
   /** Tracks that are already downloaded. */
   localTracks?: AudioTrack[];
 }
@@ -62,21 +60,14 @@ export function startTestQueue(files: AudioFiles, options: HarnessOptions = {}) 
 export function startFakeQueue(options: FakeHarnessOptions = {}) {
   const files = createFakeAudioFiles();
   for (const track of options.localTracks ?? []) files.addTrackFile(track);
-  return { ...startTestQueue(files, options), files };
-}
-
-/** Starts a playback controller over the fake player, with a queue over the fake files. */
-export function startTestPlayback(options: FakeHarnessOptions = {}) {
-  const harness = startFakeQueue(options);
-  const player = createFakeAudioPlayer();
-  const playback = createPlaybackController({
+  const harness = startTestQueue(files, options);
+  return {
     ...harness,
-    player,
-    downloads: harness.queue,
-    getStreamUrl: harness.getUrl,
-    findLocalUri: harness.queue.findLocalUri,
-  });
-  const stopPlayback = playback.start();
-  teardowns.push(stopPlayback);
-  return { ...harness, player, playback, stopPlayback };
+    files,
+    async downloadTrack(track: AudioTrack) {
+      harness.queue.enqueue([track]);
+      await files.completeTransfer(track);
+    },
+    deleteTrack: (track: AudioTrack) => harness.queue.remove(track.id),
+  };
 }
