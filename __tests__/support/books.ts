@@ -23,7 +23,19 @@ export function createBookFromCouplets(coupletsByPoem: SourceCouplet[][]): BookP
     couplets,
   }));
   const sections = [{ location, title: 'در آزمون', poems }];
-  return createTextPackage({ version: 1, title: 'کتاب آزمون', sections, problems: [] });
+  const textPackage = createTextPackage({ version: 1, title: 'کتاب آزمون', sections, issues: [] });
+  return {
+    ...textPackage,
+    poems: textPackage.poems.map((poem, index) => ({
+      ...poem,
+      name: `قصهٔ ${formatNumber(index + 1)}`,
+      summary: `چکیدهٔ شمارهٔ ${formatNumber(index + 1)}.`,
+    })),
+    couplets: textPackage.couplets.map((couplet, index) => ({
+      ...couplet,
+      paraphrase: `شرح شمارهٔ ${formatNumber(index + 1)}.`,
+    })),
+  };
 }
 
 /** Returns `poemCount` poems of `coupletCount` couplets each. Every hemistich is distinct. */

@@ -1,8 +1,10 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { BookPackage } from '@/lib/book/book-package';
 import type { BookConfig } from '@/scripts/content/book-config';
-import { computeSourceChecksum } from '@/scripts/content/book-source';
+import { computeSourceChecksum, loadBookSource } from '@/scripts/content/book-source';
+import { buildBookPackage } from '@/scripts/content/build-package';
 
 export type FileTree = Record<string, string | Buffer>;
 
@@ -80,16 +82,53 @@ export function createSourceConfig(files: FileTree = SOURCE_FILES): BookConfig {
   };
 }
 
-/** Returns the files of a glossary. In the rows, "|" stands for a tab. */
+/** Returns the text of a tab-separated file. In `rows`, "|" stands for a tab. */
+export function formatTable(rows: string[]): string {
+  return `${rows.join('\n').replaceAll('|', '\t')}\n`;
+}
+
 export function createGlossaryFiles(entryRows: string[], occurrenceRows: string[]) {
-  const formatRows = (rows: string[]) => `${rows.join('\n').replaceAll('|', '\t')}\n`;
   return {
-    'entries/all.tsv': formatRows(['glossId|headword|meaning', ...entryRows]),
-    'occurrences/s0/p1.tsv': formatRows([
-      'coupletId|glossId|occurrence|surface',
+    'entries/all.tsv': formatTable(['glossId|headword|meaning', ...entryRows]),
+    'occurrences/s0/p1.tsv': formatTable([
+      'coupletId|glossId|occurrence|surface|formMeaning',
       ...occurrenceRows,
     ]),
   };
+}
+
+/** Valid tables for `SOURCE_FILES`. */
+export const TABLE_FILES = {
+  'poems/all.tsv': formatTable([
+    'poemId|coupletCount|name|summary|keywords',
+    'p1|1|سخن شاه|شاه از باغ می\u200cگوید.|پادشاه، باغ',
+    'p2|2|آمدن بهار|باران می\u200cبارد.|ابر، گل سرخ',
+    'p3|1|پایان شب|صبح می\u200cشود.|بامداد',
+    'p4|1|شب آرام|مهتاب است.|ماه',
+  ]),
+  'paraphrases/all.tsv': formatTable([
+    'coupletId|paraphrase',
+    'p1-0|شاه گفت که باغ خشک بهتر از کشور نیست.',
+    'p2-0|باران جوی را پر کرد.',
+    'p2-1|گل رویید و پرنده آواز خواند.',
+    'p3-0|صبح شد.',
+    'p4-0|مهتاب شد و باد ایستاد.',
+  ]),
+  ...createGlossaryFiles(['word|باغ|بوستان'], ['p1-0|word||باغ']),
+};
+
+/** Builds the package of `sourceFiles` with the tables in `tableFiles`. */
+export function buildFromFiles(
+  tableFiles: FileTree,
+  sourceFiles: FileTree = SOURCE_FILES,
+): BookPackage {
+  const directory = writeFileTree(tableFiles);
+  return buildBookPackage({
+    source: loadBookSource(createSourceConfig(sourceFiles)),
+    poemsDirectory: path.join(directory, 'poems'),
+    paraphrasesDirectory: path.join(directory, 'paraphrases'),
+    glossaryDirectory: directory,
+  });
 }
 
 export function addBomAndCrlf(files: Record<string, string>): FileTree {

@@ -12,7 +12,12 @@ const DEV_BOOK_PATH = 'dev/generated/book.json';
 /** Returns the real book, or the sample book with a notice when the source is unavailable. */
 export function loadAvailableInputs(): BookInputs {
   try {
-    return { source: loadBookSource(readBookConfig()), glossaryDirectory: DEFAULT_PATHS.glossary };
+    return {
+      source: loadBookSource(readBookConfig()),
+      poemsDirectory: DEFAULT_PATHS.poems,
+      paraphrasesDirectory: DEFAULT_PATHS.paraphrases,
+      glossaryDirectory: DEFAULT_PATHS.glossary,
+    };
   } catch (error) {
     if (!(error instanceof SourceUnavailableError)) throw error;
     console.warn(`Starting with the sample book. ${error.message}`);

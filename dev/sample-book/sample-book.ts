@@ -25,7 +25,9 @@ export function readSampleInputs(): BookInputs {
     poems: poems.map((poem) => ({ ...poem, location })),
   }));
   return {
-    source: { ...text, sections, problems: [] },
+    source: { ...text, sections, issues: [] },
+    poemsDirectory: path.join(__dirname, 'poems'),
+    paraphrasesDirectory: path.join(__dirname, 'paraphrases'),
     glossaryDirectory: path.join(__dirname, 'glossary'),
   };
 }

@@ -17,7 +17,14 @@ export interface Poem {
   sectionId: string;
   /** Index in the section. */
   order: number;
+  /** The source's title, which is often only «حکایت». */
   title: string;
+  /** What readers call the poem: a few words, unique in the book. */
+  name: string;
+  /** One sentence. Like `name` and `keywords`, it is public for a locked poem too. */
+  summary: string;
+  /** Search terms in modern Persian; never displayed. */
+  keywords: string[];
   coupletIds: string[];
   audioId: string | null;
 }
@@ -30,6 +37,8 @@ export interface TextSpan {
 
 export interface WordRef extends TextSpan {
   glossId: string;
+  /** The meaning of this inflected or negated form. Absent when the entry's meaning suffices. */
+  formMeaning?: string;
 }
 
 export interface Couplet {
@@ -40,6 +49,8 @@ export interface Couplet {
   second: string;
   normFirst: string;
   normSecond: string;
+  /** The couplet's meaning in modern Persian. It is locked whenever the couplet is. */
+  paraphrase: string;
   /** Sorted by `start`. Each covers whole words of one hemistich, and none overlap. */
   wordRefs: WordRef[];
 }

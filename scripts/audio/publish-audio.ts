@@ -50,7 +50,7 @@ async function publishAudio(): Promise<void> {
 
 function loadPoems(configPath: string): Poem[] {
   const source = loadBookSource(readBookConfig(configPath));
-  if (source.problems.length > 0) throw new ContentError(source.problems);
+  if (source.issues.length > 0) throw new ContentError(source.issues);
   return createTextPackage(source).poems;
 }
 

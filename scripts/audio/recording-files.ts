@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Poem } from '@/lib/book/book-package';
-import { type ContentProblem, findDuplicateIds } from '@/scripts/content/content-error';
+import { findDuplicateIds, type ValidationIssue } from '@/scripts/content/content-error';
 
 const AUDIO_EXTENSION_PATTERN = /\.(mp3|m4a|wav)$/i;
 const CUE_EXTENSION_PATTERN = /\.xml$/i;
@@ -13,17 +13,17 @@ export interface RecordingFiles {
   cuePath: string | undefined;
 }
 
-/** Pairs each audio file with its poem and its cue file. Unusable names go to `problems`. */
+/** Pairs each audio file with its poem and its cue file. Unusable names go to `issues`. */
 export function findRecordingFiles(
   directory: string,
   poems: Poem[],
-  problems: ContentProblem[],
+  issues: ValidationIssue[],
 ): RecordingFiles[] {
   const filePaths = listVisibleFiles(directory);
   const audioPaths = filePaths.filter((filePath) => AUDIO_EXTENSION_PATTERN.test(filePath));
   const cuePaths = filePaths.filter((filePath) => CUE_EXTENSION_PATTERN.test(filePath));
   if (audioPaths.length === 0) {
-    problems.push({ location: directory, message: 'The directory has no MP3, M4A or WAV file' });
+    issues.push({ location: directory, message: 'The directory has no MP3, M4A or WAV file' });
   }
 
   const recordingFiles: RecordingFiles[] = [];
@@ -32,14 +32,14 @@ export function findRecordingFiles(
     const poem = poems.find(({ id }) => id === poemId);
     if (cuePaths.includes(location)) {
       if (findSameName(location, audioPaths)) continue;
-      problems.push({ location, message: 'No audio file has the name of this cue file' });
+      issues.push({ location, message: 'No audio file has the name of this cue file' });
     } else if (!audioPaths.includes(location)) {
-      if (poem) problems.push({ location, message: 'Expected the extension .mp3, .m4a or .wav' });
+      if (poem) issues.push({ location, message: 'Expected the extension .mp3, .m4a or .wav' });
     } else if (poem) {
       recordingFiles.push({ poem, audioPath: location, cuePath: findSameName(location, cuePaths) });
     } else {
       const message = poemId ? `Unknown poemId ${poemId}` : 'The name must start with a poem id';
-      problems.push({ location, message });
+      issues.push({ location, message });
     }
   }
 
@@ -47,7 +47,7 @@ export function findRecordingFiles(
     poemId: poem.id,
     location: audioPath,
   }));
-  problems.push(...findDuplicateIds(records, 'poemId'));
+  issues.push(...findDuplicateIds(records, 'poemId'));
   return recordingFiles;
 }
 

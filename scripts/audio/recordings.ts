@@ -1,9 +1,5 @@
 import type { Poem } from '@/lib/book/book-package';
-import {
-  ContentError,
-  type ContentProblem,
-  collectProblems,
-} from '@/scripts/content/content-error';
+import { ContentError, collectIssues, type ValidationIssue } from '@/scripts/content/content-error';
 import type { Recitation } from '@/scripts/content/recitations';
 import { measureAudioFile } from './audio-file';
 import { readCueFile } from './cue-file';
@@ -24,30 +20,28 @@ export async function readRecordings(
   poems: Poem[],
   reciter: string,
 ): Promise<Recording[]> {
-  const problems: ContentProblem[] = [];
+  const issues: ValidationIssue[] = [];
   const recordings: Recording[] = [];
-  for (const files of findRecordingFiles(directory, poems, problems)) {
-    const recording = await readRecording(files, reciter, problems);
+  for (const files of findRecordingFiles(directory, poems, issues)) {
+    const recording = await readRecording(files, reciter, issues);
     if (recording) recordings.push(recording);
   }
-  if (problems.length > 0) throw new ContentError(problems);
+  if (issues.length > 0) throw new ContentError(issues);
   return recordings;
 }
 
 async function readRecording(
   { poem, audioPath, cuePath }: RecordingFiles,
   reciter: string,
-  problems: ContentProblem[],
+  issues: ValidationIssue[],
 ): Promise<Recording | undefined> {
   const audio = await measureAudioFile(audioPath).catch(({ message }: Error) => {
-    problems.push({ location: audioPath, message });
+    issues.push({ location: audioPath, message });
     return undefined;
   });
   // The cue file of an unusable audio file is still checked, so that one run names both.
   const durationMs = audio?.durationMs ?? Number.POSITIVE_INFINITY;
-  const cues = cuePath
-    ? collectProblems(problems, () => readCueFile(cuePath, poem, durationMs))
-    : [];
+  const cues = cuePath ? collectIssues(issues, () => readCueFile(cuePath, poem, durationMs)) : [];
   if (!audio || !cues) return undefined;
 
   return {

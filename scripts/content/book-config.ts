@@ -5,6 +5,8 @@ import { readJsonFile } from './files';
 export const DEFAULT_PATHS = {
   config: 'content/book.config.json',
   glossary: 'content/glossary',
+  poems: 'content/poems',
+  paraphrases: 'content/paraphrases',
   recitations: 'content/recitations.json',
   output: 'assets/book.json',
   sourceCache: '.cache/book-source',

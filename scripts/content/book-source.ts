@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type BookConfig, DEFAULT_PATHS } from './book-config';
-import { type ContentProblem, collectProblems } from './content-error';
+import { collectIssues, type ValidationIssue } from './content-error';
 import { listFiles, readTextFile } from './files';
 import { readGanjoorSections, type SourceSection } from './ganjoor-source';
 import { checkOutSource } from './source-checkout';
@@ -15,8 +15,8 @@ export interface BookSource {
   title: string;
   /** The preface, then the chapters. */
   sections: SourceSection[];
-  /** `buildBookPackage` throws these together with the problems of its other inputs. */
-  problems: ContentProblem[];
+  /** `buildBookPackage` throws these together with the issues of its other inputs. */
+  issues: ValidationIssue[];
 }
 
 /** Neither the source directory nor the repository is reachable. */
@@ -39,22 +39,23 @@ export function loadBookSource(
   cacheDirectory = DEFAULT_PATHS.sourceCache,
 ): BookSource {
   const directory = obtainSourceDirectory(config, cacheDirectory);
-  const problems: ContentProblem[] = [];
-  const sha256 = collectProblems(problems, () => computeSourceChecksum(directory));
+  const issues: ValidationIssue[] = [];
+  const sha256 = collectIssues(issues, () => computeSourceChecksum(directory));
   if (sha256 !== undefined && sha256 !== config.sha256) {
-    problems.push({
+    issues.push({
       location: directory,
       message: `Checksum mismatch for commit ${config.commit}: expected sha256 ${config.sha256}, computed ${sha256}`,
     });
   }
-  const sections = readGanjoorSections(directory, problems);
-  return { version: config.version, title: config.title, sections, problems };
+  const sections = readGanjoorSections(directory, issues);
+  return { version: config.version, title: config.title, sections, issues };
 }
 
 /** Hashes the path and decoded text of each JSON file, so a BOM or CRLF has no effect. */
 export function computeSourceChecksum(directory: string): string {
   const hash = createHash('sha256');
-  for (const relativePath of listFiles(directory, '.json')) {
+  const jsonPaths = listFiles(directory).filter((relativePath) => /\.json$/i.test(relativePath));
+  for (const relativePath of jsonPaths) {
     hash.update(`${relativePath}\0${readTextFile(path.join(directory, relativePath))}\0`);
   }
   return hash.digest('hex');

@@ -3,7 +3,7 @@ import type { BookPackage, Couplet, Poem, Section } from '@/lib/book/book-packag
 import { normalizeText } from '@/lib/persian/normalize';
 import type { BookSource } from './book-source';
 import { cleanText } from './clean-text';
-import { type ContentProblem, findDuplicateIds } from './content-error';
+import { findDuplicateIds, type ValidationIssue } from './content-error';
 import type { SourcePoem, SourceSection } from './ganjoor-source';
 
 const PREFACE_LABEL = 'دیباچه';
@@ -13,7 +13,7 @@ const POEM_NUMBER_PATTERN = /^بخش \p{Nd}+ - /u;
 /** The preface and Chapter 1. */
 const FREE_SECTION_COUNT = 2;
 
-/** Returns a package with the text of `source`, and no glossary or tracks. */
+/** Returns a package with the text of `source`. What the other inputs supply is empty. */
 export function createTextPackage(source: BookSource): BookPackage {
   return {
     version: source.version,
@@ -26,8 +26,8 @@ export function createTextPackage(source: BookSource): BookPackage {
   };
 }
 
-export function findTextProblems({ sections }: BookSource): ContentProblem[] {
-  const titleProblems = sections
+export function findTextIssues({ sections }: BookSource): ValidationIssue[] {
+  const titleIssues = sections
     .slice(1)
     .filter((chapter) => !CHAPTER_TITLE_PATTERN.test(cleanText(chapter.title)))
     .map(({ location, title }) => ({
@@ -35,7 +35,7 @@ export function findTextProblems({ sections }: BookSource): ContentProblem[] {
       message: `Invalid chapter title "${title}": expected «باب», an ordinal and a subject`,
     }));
   const poems = sections.flatMap((section) => section.poems);
-  return [...titleProblems, ...findDuplicateIds(poems, 'poemId')];
+  return [...titleIssues, ...findDuplicateIds(poems, 'poemId')];
 }
 
 function createSection(section: SourceSection, order: number): Section {
@@ -57,6 +57,9 @@ function createPoems(section: SourceSection, sectionOrder: number): Poem[] {
     sectionId: formatSectionId(sectionOrder),
     order,
     title: cleanText(title).replace(POEM_NUMBER_PATTERN, ''),
+    name: '',
+    summary: '',
+    keywords: [],
     coupletIds: couplets.map((_, index) => formatCoupletId(poemId, index)),
     audioId: null,
   }));
@@ -74,6 +77,7 @@ function createCouplets({ poemId, couplets }: SourcePoem): Couplet[] {
       second,
       normFirst: normalizeText(first),
       normSecond: normalizeText(second),
+      paraphrase: '',
       wordRefs: [],
     };
   });

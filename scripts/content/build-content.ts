@@ -6,16 +6,20 @@ import { measureCoverage } from './coverage';
 import { writeJsonFile } from './files';
 
 const USAGE = `Usage: npm run content:build -- [options]
-  --config FILE         default: ${DEFAULT_PATHS.config}
-  --glossary DIRECTORY  default: ${DEFAULT_PATHS.glossary}
-  --recitations FILE    default: ${DEFAULT_PATHS.recitations}
-  --output FILE         default: ${DEFAULT_PATHS.output}
+  --config FILE            default: ${DEFAULT_PATHS.config}
+  --poems DIRECTORY        default: ${DEFAULT_PATHS.poems}
+  --paraphrases DIRECTORY  default: ${DEFAULT_PATHS.paraphrases}
+  --glossary DIRECTORY     default: ${DEFAULT_PATHS.glossary}
+  --recitations FILE       default: ${DEFAULT_PATHS.recitations}
+  --output FILE            default: ${DEFAULT_PATHS.output}
 Environment: BOOK_SOURCE_DIRECTORY and BOOK_REPOSITORY override the config.`;
 
 function buildContent(): void {
   const { values: options } = parseArgs({
     options: {
       config: { type: 'string', default: DEFAULT_PATHS.config },
+      poems: { type: 'string', default: DEFAULT_PATHS.poems },
+      paraphrases: { type: 'string', default: DEFAULT_PATHS.paraphrases },
       glossary: { type: 'string', default: DEFAULT_PATHS.glossary },
       recitations: { type: 'string', default: DEFAULT_PATHS.recitations },
       output: { type: 'string', default: DEFAULT_PATHS.output },
@@ -28,6 +32,8 @@ function buildContent(): void {
   }
   const bookPackage = buildBookPackage({
     source: loadBookSource(readBookConfig(options.config)),
+    poemsDirectory: options.poems,
+    paraphrasesDirectory: options.paraphrases,
     glossaryDirectory: options.glossary,
     recitationsPath: options.recitations,
   });

@@ -1,47 +1,46 @@
-export interface ContentProblem {
+export interface ValidationIssue {
   /** A file path, followed by `:line` when the line is known. */
   location: string;
   /** Names the id and the cause. */
   message: string;
 }
 
-/** Invalid pipeline input. The message lists every problem, one per line. */
+/** Invalid pipeline input. The message lists every issue, one per line. */
 export class ContentError extends Error {
   override readonly name = 'ContentError';
-  readonly problems: ContentProblem[];
+  readonly issues: ValidationIssue[];
 
-  constructor(problems: ContentProblem[]) {
-    super(problems.map(({ location, message }) => `${location}: ${message}`).join('\n'));
-    this.problems = problems;
+  constructor(issues: ValidationIssue[]) {
+    super(issues.map(({ location, message }) => `${location}: ${message}`).join('\n'));
+    this.issues = issues;
   }
 }
 
-/** Runs `read`. On a ContentError, appends its problems to `problems` and returns undefined. */
-export function collectProblems<Value>(
-  problems: ContentProblem[],
+/** Runs `read`. On a ContentError, appends its issues to `issues` and returns undefined. */
+export function collectIssues<Value>(
+  issues: ValidationIssue[],
   read: () => Value,
 ): Value | undefined {
   try {
     return read();
   } catch (error) {
     if (!(error instanceof ContentError)) throw error;
-    problems.push(...error.problems);
+    issues.push(...error.issues);
     return undefined;
   }
 }
 
-/** Returns a problem for each record that repeats the `idName` field of an earlier record. */
+/** Returns an issue for each record that repeats the `idName` field of an earlier record. */
 export function findDuplicateIds<IdName extends string>(
   records: (Record<IdName, string> & { location: string })[],
   idName: IdName,
-): ContentProblem[] {
+): ValidationIssue[] {
   const firstLocations = new Map<string, string>();
-  const problems: ContentProblem[] = [];
+  const issues: ValidationIssue[] = [];
   for (const { [idName]: id, location } of records) {
     const firstLocation = firstLocations.get(id);
     if (firstLocation === undefined) firstLocations.set(id, location);
-    else
-      problems.push({ location, message: `Duplicate ${idName} ${id}, first at ${firstLocation}` });
+    else issues.push({ location, message: `Duplicate ${idName} ${id}, first at ${firstLocation}` });
   }
-  return problems;
+  return issues;
 }

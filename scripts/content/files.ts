@@ -4,9 +4,16 @@ import { TextDecoder } from 'node:util';
 import type { z } from 'zod';
 import { ContentError } from './content-error';
 
+/** Hidden files, such as macOS's `._*`, Office's `~$*` lock files, and Explorer's metadata. */
+const SYSTEM_FILE_PATTERN = /(^|\/)(\.|~\$|thumbs\.db$|desktop\.ini$)/i;
+
+export function readFileBytes(filePath: string): Buffer {
+  return runFileOperation(filePath, 'Cannot read the file', () => readFileSync(filePath));
+}
+
 /** Reads a UTF-8 file, without its BOM and with LF line endings. */
 export function readTextFile(filePath: string): string {
-  const bytes = runFileOperation(filePath, 'Cannot read the file', () => readFileSync(filePath));
+  const bytes = readFileBytes(filePath);
   const text = runFileOperation(filePath, 'Invalid encoding; save the file as UTF-8', () =>
     new TextDecoder('utf-8', { fatal: true }).decode(bytes),
   );
@@ -19,7 +26,7 @@ export function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>):
   return validateFileContent(filePath, json, schema);
 }
 
-/** Throws a `ContentError` with one problem for each field that fails `schema`. */
+/** Throws a `ContentError` with one issue for each field that fails `schema`. */
 export function validateFileContent<Value>(
   filePath: string,
   content: unknown,
@@ -47,18 +54,25 @@ export function writeJsonFile(filePath: string, value: unknown, indentWidth = 0)
   }
 }
 
-/** Lists the files with `extension`, in either case, at any depth: sorted, relative, with "/". */
-export function listFiles(directory: string, extension: string): string[] {
-  const relativePaths = runFileOperation(directory, 'Cannot read the directory', () =>
-    readdirSync(directory, { recursive: true, encoding: 'utf8' }),
+/** Lists the files at any depth, except system files: sorted, relative, with "/". */
+export function listFiles(directory: string): string[] {
+  const entries = runFileOperation(directory, 'Cannot read the directory', () =>
+    readdirSync(directory, { recursive: true, withFileTypes: true }),
   );
-  return relativePaths
-    .filter((relativePath) => path.extname(relativePath).toLowerCase() === extension)
+  return entries
+    .filter((entry) => !entry.isDirectory())
+    .map((entry) => path.relative(directory, path.join(entry.parentPath, entry.name)))
     .map((relativePath) => relativePath.replaceAll(path.sep, '/'))
+    .filter((relativePath) => !SYSTEM_FILE_PATTERN.test(relativePath))
     .sort();
 }
 
-function runFileOperation<Value>(location: string, failure: string, operation: () => Value): Value {
+/** Runs `operation`, and rethrows its error as a ContentError that starts with `failure`. */
+export function runFileOperation<Value>(
+  location: string,
+  failure: string,
+  operation: () => Value,
+): Value {
   try {
     return operation();
   } catch (error) {

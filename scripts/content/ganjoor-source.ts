@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { z } from 'zod';
 import { formatCoupletId } from '@/lib/book/book';
-import { ContentError, type ContentProblem, collectProblems } from './content-error';
+import { ContentError, collectIssues, type ValidationIssue } from './content-error';
 import { readJsonFile } from './files';
 
 export type SourceCouplet = [first: string, second: string];
@@ -45,32 +45,28 @@ const poemSchema = z.object({
 });
 
 /**
- * Reads a book in Ganjoor's format, in book order, and appends what is invalid to `problems`.
+ * Reads a book in Ganjoor's format, in book order, and appends what is invalid to `issues`.
  * Throws a ContentError when the root category is unreadable, since nothing else can be checked.
  */
-export function readGanjoorSections(
-  directory: string,
-  problems: ContentProblem[],
-): SourceSection[] {
+export function readGanjoorSections(directory: string, issues: ValidationIssue[]): SourceSection[] {
   const location = path.join(directory, CATEGORY_FILE_NAME);
-  const root = collectProblems(problems, () => readJsonFile(location, categorySchema));
-  if (root === undefined) throw new ContentError(problems);
+  const root = collectIssues(issues, () => readJsonFile(location, categorySchema));
+  if (root === undefined) throw new ContentError(issues);
   return root.ChildCats.flatMap(
-    (name) =>
-      collectProblems(problems, () => readSection(path.join(directory, name), problems)) ?? [],
+    (name) => collectIssues(issues, () => readSection(path.join(directory, name), issues)) ?? [],
   );
 }
 
-function readSection(directory: string, problems: ContentProblem[]): SourceSection {
+function readSection(directory: string, issues: ValidationIssue[]): SourceSection {
   const location = path.join(directory, CATEGORY_FILE_NAME);
   const category = readJsonFile(location, categorySchema);
   const poems = category.Poems.map((name) => path.join(directory, `${name}.json`)).flatMap(
-    (poemPath) => collectProblems(problems, () => readPoem(poemPath, problems)) ?? [],
+    (poemPath) => collectIssues(issues, () => readPoem(poemPath, issues)) ?? [],
   );
   return { location, title: category.Title, poems };
 }
 
-function readPoem(location: string, problems: ContentProblem[]): SourcePoem {
+function readPoem(location: string, issues: ValidationIssue[]): SourcePoem {
   const poem = readJsonFile(location, poemSchema);
   const poemId = `p${poem.Id}`;
   const coupletCount = new Set(poem.Verses.map((verse) => verse.CoupletIndex)).size;
@@ -78,7 +74,7 @@ function readPoem(location: string, problems: ContentProblem[]): SourcePoem {
     const verses = poem.Verses.filter((verse) => verse.CoupletIndex === coupletIndex);
     const positions = verses.map((verse) => verse.Position).join(', ');
     if (positions !== 'Right, Left') {
-      problems.push({
+      issues.push({
         location,
         message: `Unpaired verse in coupletId ${formatCoupletId(poemId, coupletIndex)}: expected positions [Right, Left], found [${positions}]`,
       });

@@ -1,7 +1,7 @@
 import type { Couplet, GlossEntry } from '@/lib/book/book-package';
 import { createSortKey, findInitialLetter } from '@/lib/persian/alphabet';
 import { getSpelling, normalizeText } from '@/lib/persian/normalize';
-import type { ContentProblem } from './content-error';
+import type { ValidationIssue } from './content-error';
 import type { EntryRow } from './glossary-source';
 
 const GLOSS_ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
@@ -10,9 +10,9 @@ const GLOSS_ID_PATTERN = /^[a-z0-9]+(-[a-z0-9]+)*$/;
 export function createGlossEntries(
   rows: EntryRow[],
   couplets: Couplet[],
-  problems: ContentProblem[],
+  issues: ValidationIssue[],
 ): GlossEntry[] {
-  problems.push(...rows.flatMap(findEntryProblems));
+  issues.push(...rows.flatMap(findEntryIssues));
   const coupletIdsByGlossId = groupValues(
     couplets.flatMap(({ id, wordRefs }) => wordRefs.map(({ glossId }) => [glossId, id] as const)),
   );
@@ -35,7 +35,7 @@ export function createGlossEntries(
   });
 }
 
-function findEntryProblems({ location, glossId, headword, meaning }: EntryRow): ContentProblem[] {
+function findEntryIssues({ location, glossId, headword, meaning }: EntryRow): ValidationIssue[] {
   const causes: string[] = [];
   if (!GLOSS_ID_PATTERN.test(glossId)) {
     causes.push('the id must be lower-case ASCII letters and digits, joined by hyphens');

@@ -1,47 +1,38 @@
 import path from 'node:path';
-import { type ContentProblem, collectProblems, findDuplicateIds } from './content-error';
-import { listFiles } from './files';
-import { readTsvFile, type TsvRow } from './tsv-file';
+import { findDuplicateIds, type ValidationIssue } from './content-error';
+import { readTableDirectory } from './table-directory';
+import type { TableFormat, TableRow } from './table-file';
 
-const ENTRY_COLUMNS = ['glossId', 'headword', 'meaning'] as const;
-const OCCURRENCE_COLUMNS = ['coupletId', 'glossId', 'occurrence', 'surface'] as const;
+type EntryColumn = 'glossId' | 'headword' | 'meaning';
+type OccurrenceColumn = 'coupletId' | 'glossId' | 'occurrence' | 'surface' | 'formMeaning';
 
-export type EntryRow = TsvRow<(typeof ENTRY_COLUMNS)[number]>;
-export type OccurrenceRow = TsvRow<(typeof OCCURRENCE_COLUMNS)[number]>;
+const ENTRY_FORMAT: TableFormat<EntryColumn> = { columns: ['glossId', 'headword', 'meaning'] };
+const OCCURRENCE_FORMAT: TableFormat<OccurrenceColumn> = {
+  columns: ['coupletId', 'glossId', 'occurrence', 'surface'],
+  optionalColumns: ['formMeaning'],
+};
+
+export type EntryRow = TableRow<EntryColumn>;
+export type OccurrenceRow = TableRow<OccurrenceColumn>;
 
 interface GlossarySource {
   entries: EntryRow[];
   occurrences: OccurrenceRow[];
 }
 
-/** Reads every .tsv file under entries/ and occurrences/, and checks the ids that link them. */
-export function readGlossarySource(directory: string, problems: ContentProblem[]): GlossarySource {
-  const entries = readRows(path.join(directory, 'entries'), ENTRY_COLUMNS, problems);
-  const occurrences = readRows(path.join(directory, 'occurrences'), OCCURRENCE_COLUMNS, problems);
+/** Reads the files under entries/ and occurrences/, and checks the ids that link them. */
+export function readGlossarySource(directory: string, issues: ValidationIssue[]): GlossarySource {
+  const entries = readTableDirectory(path.join(directory, 'entries'), ENTRY_FORMAT, issues);
+  const occurrencesDirectory = path.join(directory, 'occurrences');
+  const occurrences = readTableDirectory(occurrencesDirectory, OCCURRENCE_FORMAT, issues);
   const glossary = { entries: entries.rows, occurrences: occurrences.rows };
-  problems.push(...findDuplicateIds(glossary.entries, 'glossId'));
-  // The ids of an unreadable file would all be reported as missing, which hides the cause.
-  if (entries.isComplete) problems.push(...findUnknownGlossIds(glossary));
-  if (occurrences.isComplete) problems.push(...findUnusedEntries(glossary));
+  issues.push(...findDuplicateIds(glossary.entries, 'glossId'));
+  if (entries.isComplete) issues.push(...findUnknownGlossIds(glossary));
+  if (occurrences.isComplete) issues.push(...findUnusedEntries(glossary));
   return glossary;
 }
 
-function readRows<Column extends string>(
-  directory: string,
-  columns: readonly Column[],
-  problems: ContentProblem[],
-): { rows: TsvRow<Column>[]; isComplete: boolean } {
-  const relativePaths = collectProblems(problems, () => listFiles(directory, '.tsv'));
-  if (relativePaths === undefined) return { rows: [], isComplete: false };
-  const files = relativePaths.map((relativePath) =>
-    collectProblems(problems, () =>
-      readTsvFile(path.join(directory, relativePath), columns, problems),
-    ),
-  );
-  return { rows: files.flatMap((rows) => rows ?? []), isComplete: !files.includes(undefined) };
-}
-
-function findUnknownGlossIds({ entries, occurrences }: GlossarySource): ContentProblem[] {
+function findUnknownGlossIds({ entries, occurrences }: GlossarySource): ValidationIssue[] {
   const definedIds = new Set(entries.map((entry) => entry.glossId));
   return occurrences
     .filter(({ glossId }) => !definedIds.has(glossId))
@@ -51,7 +42,7 @@ function findUnknownGlossIds({ entries, occurrences }: GlossarySource): ContentP
     }));
 }
 
-function findUnusedEntries({ entries, occurrences }: GlossarySource): ContentProblem[] {
+function findUnusedEntries({ entries, occurrences }: GlossarySource): ValidationIssue[] {
   const usedIds = new Set(occurrences.map((occurrence) => occurrence.glossId));
   return entries
     .filter(({ glossId }) => !usedIds.has(glossId))

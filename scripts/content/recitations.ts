@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { AudioTrack, BookPackage, Cue, Poem } from '@/lib/book/book-package';
-import { type ContentProblem, findDuplicateIds } from './content-error';
+import { findDuplicateIds, type ValidationIssue } from './content-error';
 import { readJsonFile } from './files';
 
 const cueSchema = z.strictObject({
@@ -26,16 +26,16 @@ export function readRecitations(filePath: string): Recitation[] {
 }
 
 /** Checks the `recitations` of `filePath` against the poems of the book. */
-export function findRecitationProblems(
+export function findRecitationIssues(
   recitations: Recitation[],
   poems: Poem[],
   filePath: string,
-): ContentProblem[] {
+): ValidationIssue[] {
   const records = recitations.map((record, index) => ({
     ...record,
     location: `${filePath}[${index}]`,
   }));
-  const referenceProblems = records.flatMap(({ location, poemId, cues }) => {
+  const referenceIssues = records.flatMap(({ location, poemId, cues }) => {
     const coupletCount = poems.find((poem) => poem.id === poemId)?.coupletIds.length;
     if (coupletCount === undefined) return { location, message: `Unknown poemId "${poemId}"` };
     return cues
@@ -45,7 +45,7 @@ export function findRecitationProblems(
         message: `Invalid cue for poemId ${poemId}: coupletIndex ${cue.coupletIndex} is not less than the couplet count ${coupletCount}`,
       }));
   });
-  return [...findDuplicateIds(records, 'poemId'), ...referenceProblems];
+  return [...findDuplicateIds(records, 'poemId'), ...referenceIssues];
 }
 
 /** Returns `bookPackage` with one track per recitation, in book order, linked from its poem. */

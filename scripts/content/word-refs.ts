@@ -1,18 +1,18 @@
 import type { Couplet, TextSpan, WordRef } from '@/lib/book/book-package';
 import { joinWords, splitWords, type Word, ZWNJ } from '@/lib/persian/normalize';
 import { getSecondOffset } from '@/lib/reading/text-segments';
-import { ContentError, type ContentProblem, collectProblems } from './content-error';
+import { ContentError, collectIssues, type ValidationIssue } from './content-error';
 import type { OccurrenceRow } from './glossary-source';
 
-/** Returns `couplets` with a WordRef for each valid occurrence; appends the rest to `problems`. */
+/** Returns `couplets` with a WordRef for each valid occurrence; appends the rest to `issues`. */
 export function addWordRefs(
   couplets: Couplet[],
   occurrences: OccurrenceRow[],
-  problems: ContentProblem[],
+  issues: ValidationIssue[],
 ): Couplet[] {
   const coupletsById = new Map(couplets.map((couplet) => [couplet.id, couplet]));
   for (const row of occurrences) {
-    collectProblems(problems, () => {
+    collectIssues(issues, () => {
       const couplet = coupletsById.get(row.coupletId);
       if (couplet === undefined) throw createRowError(row, 'unknown coupletId');
       coupletsById.set(couplet.id, addWordRef(couplet, row));
@@ -32,7 +32,9 @@ function addWordRef(couplet: Couplet, row: OccurrenceRow): Couplet {
       `surface "${row.surface}" overlaps glossId ${overlappingRef.glossId}`,
     );
   }
-  const wordRefs: WordRef[] = [...couplet.wordRefs, { ...span, glossId: row.glossId }];
+  const { glossId, formMeaning } = row;
+  const wordRef: WordRef = { ...span, glossId, ...(formMeaning !== '' && { formMeaning }) };
+  const wordRefs = [...couplet.wordRefs, wordRef];
   return { ...couplet, wordRefs: wordRefs.sort((left, right) => left.start - right.start) };
 }
 

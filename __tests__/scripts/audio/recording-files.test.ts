@@ -2,18 +2,18 @@ import path from 'node:path';
 import { createTestBook } from '@/__tests__/support/books';
 import { writeFileTree } from '@/__tests__/support/content-files';
 import { findRecordingFiles } from '@/scripts/audio/recording-files';
-import type { ContentProblem } from '@/scripts/content/content-error';
+import type { ValidationIssue } from '@/scripts/content/content-error';
 
 const { poems } = createTestBook({ poemCount: 12, coupletCount: 1 });
 
 function scanFiles(fileNames: string[]) {
   const directory = writeFileTree(Object.fromEntries(fileNames.map((name) => [name, ''])));
-  const problems: ContentProblem[] = [];
-  const recordingFiles = findRecordingFiles(directory, poems, problems);
+  const issues: ValidationIssue[] = [];
+  const recordingFiles = findRecordingFiles(directory, poems, issues);
   return {
     poemIds: recordingFiles.map(({ poem }) => poem.id),
     cueNames: recordingFiles.map(({ cuePath }) => cuePath && path.basename(cuePath)),
-    messages: problems.map(({ location, message }) => `${path.basename(location)}: ${message}`),
+    messages: issues.map(({ location, message }) => `${path.basename(location)}: ${message}`),
   };
 }
 

@@ -15,14 +15,14 @@ test('loadBookSource reads the poems in the order of the category files', () => 
 
 test('loadBookSource accepts a copy with BOM and CRLF under the same checksum', () => {
   const sourceDirectory = writeFileTree(addBomAndCrlf(SOURCE_FILES));
-  expect(loadBookSource({ ...createSourceConfig(), sourceDirectory }).problems).toEqual([]);
+  expect(loadBookSource({ ...createSourceConfig(), sourceDirectory }).issues).toEqual([]);
 });
 
 test('loadBookSource reports both checksums for a modified text', () => {
   const { sha256 } = createSourceConfig();
   const modifiedPoem = SOURCE_FILES['chapter2/sh1.json'].replace('ماه', 'مهر');
   const modifiedConfig = createSourceConfig({ ...SOURCE_FILES, 'chapter2/sh1.json': modifiedPoem });
-  expect(loadBookSource({ ...modifiedConfig, sha256 }).problems).toEqual([
+  expect(loadBookSource({ ...modifiedConfig, sha256 }).issues).toEqual([
     {
       location: modifiedConfig.sourceDirectory,
       message: expect.stringContaining(
@@ -42,7 +42,7 @@ test.each([
   ['a truncated file', '{"Id": 4,', 'Invalid JSON'],
 ])('loadBookSource reports %s with its file', (_, poemText, expectedMessage) => {
   const config = createSourceConfig({ ...SOURCE_FILES, 'chapter2/sh1.json': poemText });
-  expect(loadBookSource(config).problems).toEqual([
+  expect(loadBookSource(config).issues).toEqual([
     {
       location: expect.stringMatching(/chapter2.sh1\.json$/),
       message: expect.stringContaining(expectedMessage),

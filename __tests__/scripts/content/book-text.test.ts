@@ -5,7 +5,7 @@ import {
   SOURCE_FILES,
 } from '@/__tests__/support/content-files';
 import { loadBookSource } from '@/scripts/content/book-source';
-import { createTextPackage, findTextProblems } from '@/scripts/content/book-text';
+import { createTextPackage, findTextIssues } from '@/scripts/content/book-text';
 
 const bookPackage = createTextPackage(loadBookSource(createSourceConfig()));
 
@@ -54,11 +54,11 @@ test.each([
     formatCategory('مهر', [], ['sh1']),
     'Invalid chapter title',
   ],
-])('findTextProblems reports %s', (_, fileName, text, expectedMessage) => {
+])('findTextIssues reports %s', (_, fileName, text, expectedMessage) => {
   const source = loadBookSource(
     createSourceConfig({ ...SOURCE_FILES, [`chapter2/${fileName}`]: text }),
   );
-  expect(findTextProblems(source)).toEqual([
+  expect(findTextIssues(source)).toEqual([
     {
       location: expect.stringContaining(fileName),
       message: expect.stringContaining(expectedMessage),

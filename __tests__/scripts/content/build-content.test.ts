@@ -7,6 +7,7 @@ import {
   type FileTree,
   formatPoem,
   SOURCE_FILES,
+  TABLE_FILES,
   writeFileTree,
 } from '@/__tests__/support/content-files';
 
@@ -18,15 +19,21 @@ function runContentBuild(files: FileTree = {}, sourceDirectory = '') {
     'config.json': JSON.stringify(createSourceConfig()),
     'recitations.json': '[]',
     'output.json': PREVIOUS_OUTPUT,
+    ...TABLE_FILES,
     ...createGlossaryFiles(['rostan-grow|رُستن|روییدن'], ['p2-1|rostan-grow||رست']),
     ...files,
   });
   const fileOptions = ['config', 'recitations', 'output'].map(
     (name) => `--${name}=${path.join(directory, `${name}.json`)}`,
   );
+  const directoryOptions = [
+    `--poems=${path.join(directory, 'poems')}`,
+    `--paraphrases=${path.join(directory, 'paraphrases')}`,
+    `--glossary=${directory}`,
+  ];
   const result = spawnSync(
     process.execPath,
-    ['--import=tsx', 'scripts/content/build-content.ts', `--glossary=${directory}`, ...fileOptions],
+    ['--import=tsx', 'scripts/content/build-content.ts', ...directoryOptions, ...fileOptions],
     {
       encoding: 'utf8',
       env: { ...process.env, BOOK_SOURCE_DIRECTORY: sourceDirectory, BOOK_REPOSITORY: '' },

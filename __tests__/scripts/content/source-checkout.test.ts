@@ -40,14 +40,14 @@ function createRepositoryConfig() {
 
 test('loadBookSource checks out the pinned commit when sourceDirectory is absent', () => {
   const source = loadBookSource(createRepositoryConfig(), writeFileTree({}));
-  expect(source.problems).toEqual([]);
+  expect(source.issues).toEqual([]);
   expect(source.sections).toHaveLength(3);
 });
 
 test('loadBookSource accepts a relative repository path', () => {
   const config = createRepositoryConfig();
   const repository = path.relative(process.cwd(), config.repository);
-  expect(loadBookSource({ ...config, repository }, writeFileTree({})).problems).toEqual([]);
+  expect(loadBookSource({ ...config, repository }, writeFileTree({})).issues).toEqual([]);
 });
 
 test('loadBookSource reuses the cached checkout without the repository', () => {
