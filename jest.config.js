@@ -1,6 +1,7 @@
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(server|dist|\\.cache|dev/generated)/'],
+  setupFiles: ['<rootDir>/__tests__/support/mock-report-error.ts'],
 };
 
 function createNodeProject(displayName, testPattern) {

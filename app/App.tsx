@@ -12,6 +12,8 @@ import { FavoritesProvider } from '@/contexts/FavoritesContext';
 import { FontScaleProvider } from '@/contexts/FontScaleContext';
 import { NoticeProvider } from '@/contexts/NoticeContext';
 import { PlaybackProvider } from '@/contexts/PlaybackContext';
+import { PressProvider } from '@/contexts/PressContext';
+import { ProgressProvider } from '@/contexts/ProgressContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { UserDataProvider } from '@/contexts/UserDataContext';
@@ -34,19 +36,21 @@ export function App({ book, services }: AppProps): ReactNode {
   // After a font error the book is still readable in the system font.
   const isReady = areFontsLoaded || fontError !== null;
   return (
-    <ErrorBoundary>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <FontScaleProvider>
-            <ServicesContext value={services}>
-              <BookProvider bookPackage={book}>
-                <UserStateProviders>{isReady && <RootNavigator />}</UserStateProviders>
-              </BookProvider>
-            </ServicesContext>
-          </FontScaleProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
-    </ErrorBoundary>
+    <PressProvider>
+      <ErrorBoundary>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <FontScaleProvider>
+              <ServicesContext value={services}>
+                <BookProvider bookPackage={book}>
+                  <UserStateProviders>{isReady && <RootNavigator />}</UserStateProviders>
+                </BookProvider>
+              </ServicesContext>
+            </FontScaleProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ErrorBoundary>
+    </PressProvider>
   );
 }
 
@@ -59,9 +63,11 @@ function UserStateProviders({ children }: { children: ReactNode }): ReactNode {
           <BookFontsProvider>
             <EntitlementProvider>
               <FavoritesProvider>
-                <DownloadsProvider>
-                  <PlaybackProvider>{children}</PlaybackProvider>
-                </DownloadsProvider>
+                <ProgressProvider>
+                  <DownloadsProvider>
+                    <PlaybackProvider>{children}</PlaybackProvider>
+                  </DownloadsProvider>
+                </ProgressProvider>
               </FavoritesProvider>
             </EntitlementProvider>
           </BookFontsProvider>

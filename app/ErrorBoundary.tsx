@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { reportError } from '@/lib/errors/report-error';
 import { ErrorScreen } from './screens/ErrorScreen';
 
 interface ErrorBoundaryState {
@@ -14,7 +15,8 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
     return { hasError: true };
   }
 
-  override componentDidCatch(): void {
+  override componentDidCatch(error: unknown): void {
+    reportError('render the app', error);
     hideSplashScreen();
   }
 

@@ -1,11 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
+import type { ReaderVisit } from '@/lib/reading/reader-visit';
 
 export type RouteParams = {
   Home: undefined;
   Section: { sectionId: string };
-  /** Opens at `range`, which is highlighted briefly, at `coupletIndex`, or at the stored position. */
-  Reader: { poemId: string; coupletIndex?: number; range?: CoupletRange | null };
+  Reader: ReaderVisit;
   Favorites: undefined;
   Search: undefined;
   Glossary: undefined;

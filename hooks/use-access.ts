@@ -4,7 +4,7 @@ import { useEntitlement } from '@/contexts/EntitlementContext';
 import { useUserData } from '@/contexts/UserDataContext';
 import { getVisibleCouplet, isPoemAccessible, type VisibleCouplet } from '@/lib/access/access';
 import type { Couplet } from '@/lib/book/book-package';
-import type { ReadingPosition } from '@/lib/reading/reading-position';
+import { type ReadingPosition, reconcilePosition } from '@/lib/reading/reading-position';
 
 export function useIsPoemLocked(poemId: string): boolean {
   return !isPoemAccessible(useBook(), poemId, useEntitlement());
@@ -14,10 +14,10 @@ export function useVisibleCouplet(couplet: Couplet): VisibleCouplet {
   return getVisibleCouplet(useBook(), couplet, useEntitlement());
 }
 
-/** Returns the stored position, or null when there is none or its poem is locked. */
+/** Returns the stored position, or null when there is none or its poem is locked or missing. */
 export function useResumePosition(): ReadingPosition | null {
   const book = useBook();
   const entitlement = useEntitlement();
-  const position = useStore(useUserData().position);
+  const position = reconcilePosition(book, useStore(useUserData().position));
   return position && isPoemAccessible(book, position.poemId, entitlement) ? position : null;
 }

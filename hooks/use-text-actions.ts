@@ -1,19 +1,36 @@
 import { useShowNotice } from '@/contexts/NoticeContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { reportError } from '@/lib/errors/report-error';
 import { t } from '@/locales/i18n';
-import type { Sharing } from '@/services/sharing/sharing';
+
+interface TextActions {
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+}
 
 /** Share and Copy, each reporting its outcome in a notice. The promises never reject. */
-export function useTextActions(): Sharing {
+export function useTextActions(): TextActions {
   const { sharing } = useServices();
   const showNotice = useShowNotice();
-  return {
-    shareText: (text) =>
-      sharing.shareText(text).catch(() => showNotice(t('selection.shareFailed'))),
-    copyText: (text) =>
-      sharing.copyText(text).then(
-        () => showNotice(t('selection.copied')),
-        () => showNotice(t('selection.copyFailed')),
-      ),
-  };
+
+  async function shareText(text: string): Promise<void> {
+    try {
+      await sharing.shareText(text);
+    } catch (error) {
+      reportError('share text', error);
+      showNotice(t('selection.shareFailed'));
+    }
+  }
+
+  async function copyText(text: string): Promise<void> {
+    try {
+      await sharing.copyText(text);
+      showNotice(t('selection.copied'));
+    } catch (error) {
+      reportError('copy text', error);
+      showNotice(t('selection.copyFailed'));
+    }
+  }
+
+  return { shareText, copyText };
 }

@@ -7,6 +7,8 @@ import { createDeviceAudioPlayer } from './audio/device-audio-player';
 import { createDeviceAudioFiles } from './files/device-audio-files';
 import { createConnectionStore } from './network/connection-store';
 import { deviceSharing, type Sharing } from './sharing/sharing';
+import type { KeyValueStorage } from './storage/key-value-storage';
+import { deviceSecureStorage } from './storage/secure-storage';
 
 /** Everything that differs between release, development and tests. An entry point supplies it. */
 export interface Services {
@@ -17,6 +19,8 @@ export interface Services {
   connection: ReadonlyStore<Connection>;
   audioPlayer: AudioPlayer;
   audioFiles: AudioFiles;
+  /** Outside the system backup. */
+  secureStorage: KeyValueStorage;
 }
 
 export function createDeviceServices(billing: Billing, mediaUrl: string): Services {
@@ -27,5 +31,6 @@ export function createDeviceServices(billing: Billing, mediaUrl: string): Servic
     connection: createConnectionStore(),
     audioPlayer: createDeviceAudioPlayer(),
     audioFiles: createDeviceAudioFiles(),
+    secureStorage: deviceSecureStorage,
   };
 }

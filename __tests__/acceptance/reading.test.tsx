@@ -8,13 +8,13 @@ import {
   lockedSection,
 } from '@/__tests__/support/sample-content';
 import {
-  dispatchEvent,
   getButton,
   getCoupletRow,
   getGlossedWord,
   isTextExposed,
   openPoem,
   pressButton,
+  pressElement,
   queryButton,
   queryUnlockTitle,
   scrollList,
@@ -47,7 +47,7 @@ describe('3. an underlined word', () => {
   beforeEach(async () => {
     await renderApp();
     await openPoem(freePoem);
-    await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+    await pressElement(getGlossedWord(freePoem, 1));
   });
 
   test('opens a sheet with its meaning', () => {

@@ -9,11 +9,11 @@ import {
   lockedSection,
 } from '@/__tests__/support/sample-content';
 import {
-  dispatchEvent,
   getCoupletRow,
   getGlossedWord,
   openPoem,
   pressButton,
+  pressElement,
   runAccessibilityAction,
   swipeFavorite,
 } from '@/__tests__/support/screen';
@@ -81,7 +81,7 @@ test('a couplet has an action for each hard word', async () => {
 test('an open sheet hides the screen behind it', async () => {
   await openPoem(freePoem);
 
-  await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+  await pressElement(getGlossedWord(freePoem, 1));
 
   expect(screen.queryAllByRole('listitem')).toHaveLength(0);
 });

@@ -17,6 +17,7 @@ import {
   listHighlightedCouplets,
   openPoem,
   pressButton,
+  pressElement,
   queryButton,
   scrollList,
   selectRange,
@@ -115,7 +116,7 @@ describe('after Play', () => {
   });
 
   test('the speed button applies the next rate', async () => {
-    await pressButton(t('playback.rateLabel', { rate: 1 }));
+    await pressButton(t('playback.rateLabel'));
 
     expect(player.getSource()?.rate).toBe(1.25);
   });
@@ -139,7 +140,7 @@ describe('after Play', () => {
   });
 
   test('a Reader in the back stack does not move the reading position', async () => {
-    await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+    await pressElement(getGlossedWord(freePoem, 1));
     await pressButton(t('reader.openInGlossary'));
 
     await emitPosition(track.cues[9].startMs);

@@ -10,12 +10,12 @@ import {
 } from '@/__tests__/support/sample-content';
 import {
   completePurchase,
-  dispatchEvent,
   getCoupletRow,
   getGlossedWord,
   isTextExposed,
   openPoem,
   pressButton,
+  pressElement,
   queryButton,
   queryUnlockTitle,
 } from '@/__tests__/support/screen';
@@ -30,10 +30,7 @@ describe('word sheet', () => {
     await renderApp({ storedData: { position: createPosition(freePoem, 34) } });
     await pressButton(t('home.continueReading'));
 
-    await dispatchEvent(
-      within(getCoupletRow(34)).getAllByText(/^م\p{M}?ل\p{M}?ک$/u)[wordIndex],
-      'press',
-    );
+    await pressElement(within(getCoupletRow(34)).getAllByText(/^م\p{M}?ل\p{M}?ک$/u)[wordIndex]);
 
     expect(screen.getByText(book.getGlossEntry(expectedGlossId).meaning)).toBeOnTheScreen();
   });
@@ -41,7 +38,7 @@ describe('word sheet', () => {
   test('Android Back closes the sheet and stays in the Reader', async () => {
     await renderApp();
     await openPoem(freePoem);
-    await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+    await pressElement(getGlossedWord(freePoem, 1));
 
     await pressAndroidBack();
 

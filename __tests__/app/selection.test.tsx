@@ -8,6 +8,7 @@ import {
   listHighlightedCouplets,
   openPoem,
   pressButton,
+  pressElement,
   selectRange,
 } from '@/__tests__/support/screen';
 import { formatSectionName } from '@/lib/book/book-labels';
@@ -44,7 +45,7 @@ test('a long press on an underlined word starts a selection', async () => {
 });
 
 test('a tap on the couplet number starts a selection', async () => {
-  await dispatchEvent(within(getCoupletRow(2)).getByText('۳'), 'press');
+  await pressElement(within(getCoupletRow(2)).getByText('۳'));
 
   expect(getCoupletRow(2)).toBeSelected();
 });
@@ -52,7 +53,7 @@ test('a tap on the couplet number starts a selection', async () => {
 test('a tap on an underlined word during a selection sets the range', async () => {
   await selectRange(3);
 
-  await dispatchEvent(getGlossedWord(freePoem, 1), 'press');
+  await pressElement(getGlossedWord(freePoem, 1));
 
   expect(screen.getByRole('heading', { name: 'بیت ۲ تا ۴' })).toBeOnTheScreen();
 });

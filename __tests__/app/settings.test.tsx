@@ -10,7 +10,7 @@ import {
   setFontScale,
 } from '@/__tests__/support/render-app';
 import { book, freePoem, freeSection, getCouplet } from '@/__tests__/support/sample-content';
-import { dispatchEvent, getButton, openPoem, pressButton } from '@/__tests__/support/screen';
+import { getButton, openPoem, pressButton, pressElement } from '@/__tests__/support/screen';
 import { createSettings } from '@/__tests__/support/stored-data';
 import { MAX_FONT_SIZE, MIN_FONT_SIZE } from '@/lib/settings/settings';
 import { t } from '@/locales/i18n';
@@ -85,7 +85,7 @@ test('a meaning follows the meaning font and the font size', async () => {
 test('the Wi-Fi only switch is stored', async () => {
   await openSettings();
 
-  await dispatchEvent(screen.getByRole('switch', { name: t('settings.wifiOnly') }), 'press');
+  await pressElement(screen.getByRole('switch', { name: t('settings.wifiOnly') }));
 
   expect((await readStoredValue('settings')).wifiOnly).toBe(false);
 });

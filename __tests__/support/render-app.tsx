@@ -7,8 +7,10 @@ import type { BookPackage } from '@/lib/book/book-package';
 import type { Connection } from '@/lib/network/connection';
 import { createValueStore } from '@/lib/store/store';
 import { RECORD_FORMATS } from '@/services/storage/record-formats';
+import { deviceSecureStorage } from '@/services/storage/secure-storage';
 import { createFakeAudioFiles } from './fake-audio-files';
 import { createFakeAudioPlayer } from './fake-audio-player';
+import { secureItems } from './fake-secure-store';
 import { bookPackage } from './sample-content';
 import { createStoredEntries, type StoredData } from './stored-data';
 
@@ -34,6 +36,7 @@ beforeEach(async () => {
   jest.mocked(useColorScheme).mockReturnValue('light');
   setFontScale(1);
   await AsyncStorage.clear();
+  secureItems.clear();
 });
 
 export function setFontScale(fontScale: number) {
@@ -47,6 +50,7 @@ export function createFakeServices() {
     connection: createValueStore<Connection>('wifi'),
     audioPlayer: createFakeAudioPlayer(),
     audioFiles: createFakeAudioFiles(),
+    secureStorage: deviceSecureStorage,
     sharing: {
       shareText: jest.fn().mockResolvedValue(null),
       copyText: jest.fn().mockResolvedValue(null),
@@ -76,15 +80,21 @@ export async function renderApp({
 /** Mounts the app again on what was stored before the unmount, as after the process is killed. */
 export async function restartApp(options?: RenderOptions) {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  await uninstallApp();
+  await unmountApp();
+  await AsyncStorage.clear();
   await AsyncStorage.multiSet(entries);
   return renderApp(options);
 }
 
 export async function uninstallApp() {
+  await unmountApp();
+  await AsyncStorage.clear();
+  secureItems.clear();
+}
+
+async function unmountApp() {
   screen.unmount();
   await advanceTimers();
-  await AsyncStorage.clear();
 }
 
 /** Also settles pending promises. */
@@ -109,6 +119,7 @@ export function setAppState(appState: 'active' | 'background') {
 }
 
 export async function readStoredValue(name: keyof StoredData) {
-  const storedText = await AsyncStorage.getItem(RECORD_FORMATS[name].key);
+  const storage = name === 'entitlement' ? deviceSecureStorage : AsyncStorage;
+  const storedText = await storage.getItem(RECORD_FORMATS[name].key);
   return storedText === null ? undefined : JSON.parse(storedText).data;
 }

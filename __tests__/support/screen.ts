@@ -16,6 +16,8 @@ const LIST_SIZE = { width: 400, height: 900 };
 /** Long enough for a list to finish its first layout. */
 const LAYOUT_TIMEOUT_MS = 50;
 
+type TouchPoint = { pageX: number; pageY: number };
+
 export const HIGHLIGHT_STYLE = { backgroundColor: THEMES.day.colors.highlight };
 
 export function getButton(label: string) {
@@ -31,8 +33,13 @@ export async function dispatchEvent(element: ReactTestInstance, name: string, ..
   await advanceTimers(LAYOUT_TIMEOUT_MS);
 }
 
-export function pressButton(label: string) {
-  return dispatchEvent(getButton(label), 'press');
+/** Without `point`, the event has no coordinates, like a press from a screen reader. */
+export function pressElement(element: ReactTestInstance, point?: TouchPoint) {
+  return dispatchEvent(element, 'press', { nativeEvent: { ...point }, timeStamp: Date.now() });
+}
+
+export function pressButton(label: string, point?: TouchPoint) {
+  return pressElement(getButton(label), point);
 }
 
 export function typeQuery(text: string) {
@@ -84,7 +91,7 @@ export function getGlossedWord(poem: Poem, coupletIndex: number) {
 
 export async function selectRange(anchorIndex: number, otherIndex = anchorIndex) {
   await dispatchEvent(getCoupletRow(anchorIndex), 'longPress');
-  await dispatchEvent(getCoupletRow(otherIndex), 'press');
+  await pressElement(getCoupletRow(otherIndex));
 }
 
 /** The gesture itself needs real layout, and is covered in e2e/. */

@@ -6,14 +6,19 @@ import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/ui/Header';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Toolbar } from '@/components/ui/Toolbar';
+import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
-import { type FavoriteFilter, listNewestFirst } from '@/lib/favorites/favorite-list';
+import {
+  type FavoriteFilter,
+  listNewestFirst,
+  reconcileFavorites,
+} from '@/lib/favorites/favorite-list';
 import { t } from '@/locales/i18n';
 
 const FILTERS: FavoriteFilter[] = ['all', 'poem', 'couplets'];
 
 export function FavoritesScreen(): ReactNode {
-  const favorites = useStore(useFavoritesController().favorites);
+  const favorites = reconcileFavorites(useBook(), useStore(useFavoritesController().favorites));
   const [filter, setFilter] = useState<FavoriteFilter>('all');
   const listedFavorites = listNewestFirst(favorites, filter);
   const hasFavorites = favorites.length > 0;

@@ -6,7 +6,8 @@ import { useBook } from '@/contexts/BookContext';
 
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const book = useBook();
-  const { poemId, coupletIndex, range = null } = route.params;
+  const { poemId, coupletIndex, lookup } = route.params;
+  const range = lookup?.range ?? null;
   const poem = book.getPoem(poemId);
   return (
     <AccessGate key={poemId} section={book.getSection(poem.sectionId)}>

@@ -46,7 +46,10 @@ export function CoupletLink({
 
   function openReader(): void {
     onOpen?.();
-    navigation.navigate('Reader', { poemId: poem.id, range: createRange(couplet.index) });
+    navigation.navigate('Reader', {
+      poemId: poem.id,
+      lookup: { range: createRange(couplet.index) },
+    });
   }
 
   return (

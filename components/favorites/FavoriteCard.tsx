@@ -46,7 +46,7 @@ export function FavoriteCard({ favorite }: { favorite: Favorite }): ReactNode {
           )}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => removeFavorite(favorite.id)}
-          onPress={() => navigation.navigate('Reader', { poemId, range })}
+          onPress={() => navigation.navigate('Reader', { poemId, lookup: { range } })}
           style={styles.content}
         >
           <View style={styles.titleRow}>

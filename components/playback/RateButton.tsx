@@ -13,7 +13,8 @@ export function RateButton(): ReactNode {
   const [rate, setRate] = useSetting('playbackRate');
   return (
     <Control
-      label={t('playback.rateLabel', { rate })}
+      label={t('playback.rateLabel')}
+      aria-valuetext={t('playback.rateValue', { rate })}
       onPress={() => setRate(getNextPlaybackRate(rate))}
       style={styles.button}
     >

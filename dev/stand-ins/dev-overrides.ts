@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 import type { Connection } from '@/lib/network/connection';
 import { createValueStore, type ValueStore } from '@/lib/store/store';
 import type { Services } from '@/services/services';
+import { encodeRecord } from '@/services/storage/record-codec';
 import { RECORD_FORMATS } from '@/services/storage/record-formats';
 import { BILLING_OUTCOMES, type FakeBilling, PURCHASE_STATUSES } from './fake-billing';
 
@@ -28,6 +29,11 @@ export async function attachOverrides(
 
   async function reinstallApp(): Promise<void> {
     await AsyncStorage.multiRemove(Object.values(RECORD_FORMATS).map(({ key }) => key));
+    const { entitlement } = RECORD_FORMATS;
+    await services.secureStorage.setItem(
+      entitlement.key,
+      encodeRecord(entitlement, entitlement.defaultValue),
+    );
     for (const { path } of audioFiles.listFiles()) audioFiles.removeFile(path);
     await reloadAppAsync();
   }

@@ -31,6 +31,10 @@ export function formatCoupletId(poemId: string, coupletIndex: number): string {
   return `${poemId}-${coupletIndex}`;
 }
 
+export function clampCoupletIndex(poem: Poem, coupletIndex: number): number {
+  return Math.min(coupletIndex, poem.coupletIds.length - 1);
+}
+
 /** Returns the poem before (`offset` -1) or after (1) `poem`, across section boundaries. */
 export function findAdjacentPoem(book: Book, poem: Poem, offset: -1 | 1): Poem | undefined {
   return book.poems[book.poems.indexOf(poem) + offset];

@@ -1,8 +1,7 @@
 /** The list is ordered oldest first, so adding a favorite never changes another one's index. */
 
-import type { Book } from '@/lib/book/book';
+import { type Book, clampCoupletIndex } from '@/lib/book/book';
 import { type CoupletRange, getRangeLength, isInRange } from '@/lib/reading/couplet-range';
-import { clampCoupletIndex } from '@/lib/reading/reading-position';
 import { type Favorite, getFavoriteTarget, hasTarget } from './favorite';
 
 export interface Removal {

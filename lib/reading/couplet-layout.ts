@@ -3,7 +3,7 @@ export type CoupletLayout = 'sideBySide' | 'stacked';
 export const COUPLET_GUTTER_WIDTH = 20;
 export const COUPLET_MARGIN = 6;
 
-const MIN_SIDE_BY_SIDE_WIDTH = 360;
+export const MIN_SIDE_BY_SIDE_WIDTH = 360;
 /** 95% of the book's hemistichs fit in this width, in every font. */
 const HEMISTICH_WIDTH_EM = 10.2;
 

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import type { Book } from '@/lib/book/book';
-import type { Poem } from '@/lib/book/book-package';
+import { type Book, clampCoupletIndex } from '@/lib/book/book';
 
 export const readingPositionSchema = z.object({
   poemId: z.string(),
@@ -9,10 +8,6 @@ export const readingPositionSchema = z.object({
 });
 
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
-
-export function clampCoupletIndex(poem: Poem, coupletIndex: number): number {
-  return Math.min(coupletIndex, poem.coupletIds.length - 1);
-}
 
 /** Fits a stored position to the current package. Returns null when its poem no longer exists. */
 export function reconcilePosition(

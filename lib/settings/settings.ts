@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { MIN_SIDE_BY_SIDE_WIDTH } from '@/lib/reading/couplet-layout';
+
+const MIN_TABLET_WIDTH = 600;
 
 export const THEME_PREFERENCES = ['day', 'night', 'system'] as const;
 export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5] as const;
@@ -13,6 +16,10 @@ export const settingsSchema = z.object({
   fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE),
   wifiOnly: z.boolean(),
   playbackRate: z.literal(PLAYBACK_RATES),
+  /** Shows the paraphrase and the word meanings under every couplet. */
+  showMeanings: z.boolean(),
+  /** Plays the section's next track when one ends. */
+  autoAdvance: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -25,7 +32,15 @@ export const DEFAULT_SETTINGS: Settings = {
   fontSize: 16,
   wifiOnly: true,
   playbackRate: 1,
+  showMeanings: false,
+  autoAdvance: true,
 };
+
+/** A hemistich has more room on a tablet, and on a phone so narrow that couplets are stacked. */
+export function getDefaultSettings(windowWidth: number): Settings {
+  const hasWideColumn = windowWidth < MIN_SIDE_BY_SIDE_WIDTH || windowWidth >= MIN_TABLET_WIDTH;
+  return hasWideColumn ? { ...DEFAULT_SETTINGS, fontSize: 22 } : DEFAULT_SETTINGS;
+}
 
 /** Returns the next faster rate, or the slowest after the fastest. */
 export function getNextPlaybackRate(rate: PlaybackRate): PlaybackRate {

@@ -1,62 +1,63 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reportError } from '@/lib/errors/report-error';
 import { createValueStore, type ValueStore } from '@/lib/store/store';
-import { decodeRecord, encodeRecord } from './record-codec';
+import type { KeyValueStorage } from './key-value-storage';
+import { type DecodedRecord, decodeRecord, encodeRecord } from './record-codec';
 import type { RecordFormat } from './record-formats';
+import { createRecordWriter } from './record-writer';
 
-type StorageFailure = 'read' | 'invalid' | 'write';
-export type StorageFailureListener = (failure: StorageFailure) => void;
+const READ_ATTEMPT_COUNT = 3;
+const READ_RETRY_DELAY_MS = 200;
+
+export type StorageFailure = 'unreadable' | 'invalid' | 'newer' | 'write';
+type LoadStatus = DecodedRecord<unknown>['status'] | 'unreadable';
+
+export interface PersistedStore<Value> extends ValueStore<Value> {
+  loadStatus: LoadStatus;
+  retryWrites(): void;
+}
+
+interface LoadedRecord<Value> {
+  value: Value;
+  status: LoadStatus;
+  storedText: string;
+}
 
 /** Loads one key into a store that writes every change back. Never rejects. */
 export async function loadPersistedStore<Value>(
+  storage: KeyValueStorage,
   format: RecordFormat<Value>,
-  onFailure: StorageFailureListener,
-  reconcileValue: (value: Value) => Value = (value) => value,
-): Promise<ValueStore<Value>> {
-  let storedText: string | null;
-  try {
-    storedText = await AsyncStorage.getItem(format.key);
-  } catch {
-    return createUnsavedStore(format.defaultValue, onFailure);
+  onFailure: (failure: StorageFailure) => void,
+): Promise<PersistedStore<Value>> {
+  const { value, status, storedText } = await loadRecord(storage, format);
+  const store = createValueStore(value);
+  const { writeText, retryWrites } = createRecordWriter(storage, () => onFailure('write'));
+  const writeValue = (state: Value): void => writeText(format.key, encodeRecord(format, state));
+
+  // An unreadable or newer key may hold intact data, so changes to its store stay in memory.
+  if (status === 'unreadable' || status === 'newer') onFailure(status);
+  else store.subscribe(writeValue);
+
+  if (status === 'invalid') {
+    onFailure(status);
+    writeText(`${format.key}.backup.${Date.now()}`, storedText);
+    // The recovered value is written at once, so that the next launch reports no failure.
+    writeValue(value);
   }
-  const { value, isComplete } = decodeRecord(format, storedText);
-  if (!isComplete) onFailure('invalid');
-  const writeText = createWriter(format.key, isComplete ? null : storedText, onFailure);
-  const store = createValueStore(reconcileValue(value));
-  store.subscribe((state) => writeText(encodeRecord(format, state)));
-  // The recovered value is written at once, so that the next launch reports no failure.
-  if (!isComplete) writeText(encodeRecord(format, value));
-  return store;
+  return { ...store, loadStatus: status, retryWrites };
 }
 
-/** After a failed read the key may hold intact data, so changes stay in memory and are reported. */
-function createUnsavedStore<Value>(
-  defaultValue: Value,
-  onFailure: StorageFailureListener,
-): ValueStore<Value> {
-  const store = createValueStore(defaultValue);
-  onFailure('read');
-  store.subscribe(() => onFailure('read'));
-  return store;
-}
-
-/** Returns a function that writes `key` in call order, after `unreadableText` has a backup. */
-function createWriter(
-  key: string,
-  unreadableText: string | null,
-  onFailure: StorageFailureListener,
-): (text: string) => void {
-  let pendingBackup = unreadableText;
-  let lastWrite = Promise.resolve();
-
-  async function writeText(text: string): Promise<void> {
-    if (pendingBackup !== null) {
-      await AsyncStorage.setItem(`${key}.backup.${Date.now()}`, pendingBackup);
-      pendingBackup = null;
+async function loadRecord<Value>(
+  storage: KeyValueStorage,
+  format: RecordFormat<Value>,
+): Promise<LoadedRecord<Value>> {
+  for (let attempt = 1; attempt <= READ_ATTEMPT_COUNT; attempt += 1) {
+    if (attempt > 1) await new Promise((resolve) => setTimeout(resolve, READ_RETRY_DELAY_MS));
+    try {
+      const storedText = await storage.getItem(format.key);
+      return { ...decodeRecord(format, storedText), storedText: storedText ?? '' };
+    } catch (error) {
+      reportError(`read ${format.key} on attempt ${attempt}`, error);
     }
-    await AsyncStorage.setItem(key, text);
   }
-
-  return (text) => {
-    lastWrite = lastWrite.then(() => writeText(text)).catch(() => onFailure('write'));
-  };
+  return { value: format.defaultValue, status: 'unreadable', storedText: '' };
 }

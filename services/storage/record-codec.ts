@@ -1,35 +1,46 @@
 import { z } from 'zod';
+import { reportError } from '@/lib/errors/report-error';
 import type { RecordFormat } from './record-formats';
 
-interface DecodedRecord<Value> {
+export interface DecodedRecord<Value> {
   value: Value;
-  /** False when `value` lacks some or all of the stored text's content. */
-  isComplete: boolean;
+  /**
+   * - `invalid`: `value` lacks some or all of the stored content.
+   * - `newer`: a later release wrote the record, and `value` is the default.
+   */
+  status: 'absent' | 'valid' | 'invalid' | 'newer';
 }
 
-const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.int().min(1), data: z.unknown() });
 
 export function encodeRecord<Value>(format: RecordFormat<Value>, value: Value): string {
-  return JSON.stringify({ version: format.version, data: value });
+  return JSON.stringify({ version: getCurrentVersion(format), data: value });
 }
 
 export function decodeRecord<Value>(
   format: RecordFormat<Value>,
   storedText: string | null,
 ): DecodedRecord<Value> {
-  if (storedText === null) return { value: format.defaultValue, isComplete: true };
-  const envelope = parseEnvelope(storedText);
-  if (envelope?.version !== format.version)
-    return { value: format.defaultValue, isComplete: false };
-  const result = format.schema.safeParse(envelope.data);
-  if (result.success) return { value: result.data, isComplete: true };
-  return { value: format.recoverValue?.(envelope.data) ?? format.defaultValue, isComplete: false };
+  if (storedText === null) return { value: format.defaultValue, status: 'absent' };
+  try {
+    const { version, data } = envelopeSchema.parse(JSON.parse(storedText));
+    if (version > getCurrentVersion(format)) return { value: format.defaultValue, status: 'newer' };
+    const migrations = format.migrations.slice(version - 1);
+    const currentData = migrations.reduce((olderData, migrate) => migrate(olderData), data);
+    return validateData(format, currentData);
+  } catch (error) {
+    reportError(`decode ${format.key}`, error);
+    return { value: format.defaultValue, status: 'invalid' };
+  }
 }
 
-function parseEnvelope(storedText: string): z.infer<typeof envelopeSchema> | null {
-  try {
-    return envelopeSchema.parse(JSON.parse(storedText));
-  } catch {
-    return null;
-  }
+function getCurrentVersion(format: RecordFormat<unknown>): number {
+  return format.migrations.length + 1;
+}
+
+function validateData<Value>(format: RecordFormat<Value>, data: unknown): DecodedRecord<Value> {
+  const result = format.schema.safeParse(data);
+  if (result.success) return { value: result.data, status: 'valid' };
+  reportError(`validate ${format.key}`, result.error);
+  return { value: format.recoverValue?.(data) ?? format.defaultValue, status: 'invalid' };
 }

@@ -2,14 +2,18 @@ import { z } from 'zod';
 import { entitlementSchema, FREE_ENTITLEMENT } from '@/lib/access/entitlement';
 import { downloadSchema } from '@/lib/downloads/download';
 import { favoriteSchema } from '@/lib/favorites/favorite';
+import { poemProgressSchema } from '@/lib/progress/poem-progress';
 import { readingPositionSchema } from '@/lib/reading/reading-position';
 import { recentQuerySchema } from '@/lib/search/recent-queries';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/lib/settings/settings';
+import { type Migration, migrateSettingsToV2 } from './migrations';
 
-/** One AsyncStorage key. Its value is the JSON text of `{ version, data }`. */
+/** One storage key. Its value is the JSON text of `{ version, data }`. */
 export interface RecordFormat<Value> {
   key: string;
-  version: number;
+  /** The first converts version 1 to 2, and so on. Appending one raises the current version. */
+  migrations: Migration[];
+  /** Describes the current version. */
   schema: z.ZodType<Value>;
   defaultValue: Value;
   /** Returns the valid part of `data` that failed `schema`. Without it, the default is used. */
@@ -17,34 +21,31 @@ export interface RecordFormat<Value> {
 }
 
 export const RECORD_FORMATS = {
-  favorites: createListFormat('favorites', 1, favoriteSchema),
-  downloads: createListFormat('downloads', 1, downloadSchema),
-  recentQueries: createListFormat('recentQueries', 1, recentQuerySchema),
-  position: createFormat('position', 1, readingPositionSchema.nullable(), null),
-  entitlement: createFormat('entitlement', 1, entitlementSchema, FREE_ENTITLEMENT),
-  hasSeenReaderHint: createFormat('hasSeenReaderHint', 1, z.boolean(), false),
+  favorites: createListFormat('favorites', favoriteSchema),
+  progress: createListFormat('progress', poemProgressSchema),
+  downloads: createListFormat('downloads', downloadSchema),
+  recentQueries: createListFormat('recentQueries', recentQuerySchema),
+  position: createFormat('position', readingPositionSchema.nullable(), null),
+  entitlement: createFormat('entitlement', entitlementSchema, FREE_ENTITLEMENT),
+  hasSeenReaderHint: createFormat('hasSeenReaderHint', z.boolean(), false),
   settings: {
-    ...createFormat('settings', 1, settingsSchema, DEFAULT_SETTINGS),
+    ...createFormat('settings', settingsSchema, DEFAULT_SETTINGS),
+    migrations: [migrateSettingsToV2],
     recoverValue: recoverSettings,
   },
 };
 
 function createFormat<Value>(
   name: string,
-  version: number,
   schema: z.ZodType<Value>,
   defaultValue: NoInfer<Value>,
 ): RecordFormat<Value> {
-  return { key: `toranj.${name}`, version, schema, defaultValue };
+  return { key: `toranj.${name}`, migrations: [], schema, defaultValue };
 }
 
-function createListFormat<Item>(
-  name: string,
-  version: number,
-  itemSchema: z.ZodType<Item>,
-): RecordFormat<Item[]> {
+function createListFormat<Item>(name: string, itemSchema: z.ZodType<Item>): RecordFormat<Item[]> {
   return {
-    ...createFormat(name, version, z.array(itemSchema), []),
+    ...createFormat(name, z.array(itemSchema), []),
     recoverValue: (data) =>
       Array.isArray(data) ? data.flatMap((item) => itemSchema.safeParse(item).data ?? []) : [],
   };

@@ -1,51 +1,65 @@
-import type { Entitlement } from '@/lib/access/entitlement';
-import type { Book } from '@/lib/book/book';
-import type { Download } from '@/lib/downloads/download';
-import type { Favorite } from '@/lib/favorites/favorite';
-import { reconcileFavorites } from '@/lib/favorites/favorite-list';
-import { type ReadingPosition, reconcilePosition } from '@/lib/reading/reading-position';
-import type { RecentQuery } from '@/lib/search/recent-queries';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Settings } from '@/lib/settings/settings';
-import type { ValueStore } from '@/lib/store/store';
-import { loadPersistedStore, type StorageFailureListener } from './persisted-store';
-import { RECORD_FORMATS } from './record-formats';
+import type { KeyValueStorage } from './key-value-storage';
+import { createMigratingStorage } from './migrating-storage';
+import { loadPersistedStore, type PersistedStore, type StorageFailure } from './persisted-store';
+import { RECORD_FORMATS, type RecordFormat } from './record-formats';
+
+type RecordFormats = typeof RECORD_FORMATS;
 
 /** Everything the user has stored. Each `replaceState` is written to the device at once. */
-export interface UserData {
-  favorites: ValueStore<Favorite[]>;
-  position: ValueStore<ReadingPosition | null>;
-  settings: ValueStore<Settings>;
-  entitlement: ValueStore<Entitlement>;
-  downloads: ValueStore<Download[]>;
-  recentQueries: ValueStore<RecentQuery[]>;
-  hasSeenReaderHint: ValueStore<boolean>;
+export type UserData = {
+  [Name in keyof RecordFormats]: PersistedStore<RecordFormats[Name]['defaultValue']>;
+};
+
+interface UserDataOptions {
+  /** Holds the entitlement, because AsyncStorage is part of the system backup. */
+  secureStorage: KeyValueStorage;
+  defaultSettings: Settings;
+  onFailure(failure: StorageFailure): void;
 }
 
-export async function loadUserData(
-  book: Book,
-  onFailure: StorageFailureListener,
-): Promise<UserData> {
-  const [favorites, position, settings, entitlement, downloads, recentQueries, hasSeenReaderHint] =
-    await Promise.all([
-      loadPersistedStore(RECORD_FORMATS.favorites, onFailure, (value) =>
-        reconcileFavorites(book, value),
-      ),
-      loadPersistedStore(RECORD_FORMATS.position, onFailure, (value) =>
-        reconcilePosition(book, value),
-      ),
-      loadPersistedStore(RECORD_FORMATS.settings, onFailure),
-      loadPersistedStore(RECORD_FORMATS.entitlement, onFailure),
-      loadPersistedStore(RECORD_FORMATS.downloads, onFailure),
-      loadPersistedStore(RECORD_FORMATS.recentQueries, onFailure),
-      loadPersistedStore(RECORD_FORMATS.hasSeenReaderHint, onFailure),
-    ]);
-  return {
-    favorites,
-    position,
-    settings,
-    entitlement,
-    downloads,
-    recentQueries,
-    hasSeenReaderHint,
+export async function loadUserData({
+  secureStorage,
+  defaultSettings,
+  onFailure,
+}: UserDataOptions): Promise<UserData> {
+  function loadStore<Value>(
+    format: RecordFormat<Value>,
+    storage: KeyValueStorage = AsyncStorage,
+  ): Promise<PersistedStore<Value>> {
+    return loadPersistedStore(storage, format, onFailure);
+  }
+
+  // All reads start before the first is awaited.
+  const favorites = loadStore(RECORD_FORMATS.favorites);
+  const position = loadStore(RECORD_FORMATS.position);
+  const progress = loadStore(RECORD_FORMATS.progress);
+  const settings = loadStore({ ...RECORD_FORMATS.settings, defaultValue: defaultSettings });
+  const entitlement = loadStore(RECORD_FORMATS.entitlement, createMigratingStorage(secureStorage));
+  const downloads = loadStore(RECORD_FORMATS.downloads);
+  const recentQueries = loadStore(RECORD_FORMATS.recentQueries);
+  const hasSeenReaderHint = loadStore(RECORD_FORMATS.hasSeenReaderHint);
+  const userData = {
+    favorites: await favorites,
+    position: await position,
+    progress: await progress,
+    settings: await settings,
+    entitlement: await entitlement,
+    downloads: await downloads,
+    recentQueries: await recentQueries,
+    hasSeenReaderHint: await hasSeenReaderHint,
   };
+  if (userData.progress.loadStatus === 'absent') initializeProgress(userData);
+  return userData;
+}
+
+export function retryFailedWrites(userData: UserData): void {
+  for (const store of Object.values(userData)) store.retryWrites();
+}
+
+/** Data from 1.0.0 has a position and no progress. Its poem must still resume from Section. */
+function initializeProgress({ position, progress }: UserData): void {
+  const storedPosition = position.getState();
+  progress.replaceState(storedPosition ? [{ ...storedPosition, isFinished: false }] : []);
 }

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { book, freePoem, shortPoem } from '@/__tests__/support/sample-content';
+import { freePoem, shortPoem } from '@/__tests__/support/sample-content';
+import { launchStorage } from '@/__tests__/support/storage-harness';
 import { type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
 import { createFavoritesController, UNDO_TIMEOUT_MS } from '@/lib/favorites/favorites-controller';
 import { createRange } from '@/lib/reading/couplet-range';
-import { loadUserData } from '@/services/storage/user-data';
 
 /** Runs random sequences against the real controller and storage, and against a simple model. */
 
@@ -33,8 +33,7 @@ interface ModelRecord {
 }
 
 async function launchController() {
-  await jest.advanceTimersByTimeAsync(0);
-  return createFavoritesController((await loadUserData(book, jest.fn())).favorites, randomUUID);
+  return createFavoritesController((await launchStorage()).favorites, randomUUID);
 }
 
 /** For each target, the oldest record that is not deleted wins. */

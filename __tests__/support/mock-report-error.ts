@@ -1,0 +1,2 @@
+// Tests cause failures on purpose, and assert on the calls instead of printing them.
+jest.mock('@/lib/errors/report-error');
