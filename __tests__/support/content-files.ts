@@ -117,6 +117,17 @@ export const TABLE_FILES = {
   ...createGlossaryFiles(['word|باغ|بوستان'], ['p1-0|word||باغ']),
 };
 
+/** Returns `TABLE_FILES` with `rows` in place of the row of `id` in `fileName`. */
+export function replaceTableRow(
+  fileName: keyof typeof TABLE_FILES,
+  id: string,
+  rows: string[],
+): FileTree {
+  const lines = TABLE_FILES[fileName].split('\n');
+  const editedLines = lines.flatMap((line) => (line.startsWith(`${id}\t`) ? rows : line));
+  return { ...TABLE_FILES, [fileName]: formatTable(editedLines) };
+}
+
 /** Builds the package of `sourceFiles` with the tables in `tableFiles`. */
 export function buildFromFiles(
   tableFiles: FileTree,

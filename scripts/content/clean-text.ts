@@ -4,6 +4,15 @@ export function cleanText(text: string): string {
   return attachIsolatedMarks(collapseWhitespace(visibleText)).normalize('NFC');
 }
 
+/** Replaces presentation forms, as pasted from a PDF, and the yeh and kaf of Arabic keyboards. */
+export function foldArabicForms(text: string): string {
+  return text
+    .replace(/[\ufb50-\ufdff\ufe70-\ufefc]/g, (form) => form.normalize('NFKC'))
+    .normalize('NFC')
+    .replace(/[\u0649\u064a]/g, 'ی')
+    .replace(/\u0643/g, 'ک');
+}
+
 /** Removes control and format characters (ZWJ, direction marks), except whitespace and ZWNJ. */
 function removeInvisibleCharacters(text: string): string {
   return text.replace(/(?![\t\n\r\u200c])[\p{Cc}\p{Cf}]/gu, '');

@@ -1,7 +1,7 @@
 import type { BookPackage, Poem } from '@/lib/book/book-package';
 import type { ValidationIssue } from './content-error';
 import { indexRows, readTableDirectory } from './table-directory';
-import type { TableRow } from './table-file';
+import { parseNumber, type TableRow } from './table-file';
 import { findUniqueTextIssues } from './unique-text';
 
 const POEM_FORMAT = {
@@ -37,7 +37,7 @@ function findCoupletCountIssues(
   poem: Poem,
   { location, coupletCount }: PoemRow,
 ): ValidationIssue[] {
-  if (Number(coupletCount) === poem.coupletIds.length) return [];
+  if (parseNumber(coupletCount) === poem.coupletIds.length) return [];
   const message = `coupletCount "${coupletCount}" of poemId ${poem.id} differs from the source's ${poem.coupletIds.length}. Favorites and reading positions are couplet indexes: if the source changed, stored ranges need a migration`;
   return [{ location, message }];
 }

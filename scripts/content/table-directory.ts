@@ -1,5 +1,10 @@
 import path from 'node:path';
-import { collectIssues, findDuplicateIds, type ValidationIssue } from './content-error';
+import {
+  ContentError,
+  collectIssues,
+  findDuplicateIds,
+  type ValidationIssue,
+} from './content-error';
 import { listFiles } from './files';
 import { readTableFile, type TableFormat, type TableRow } from './table-file';
 
@@ -17,13 +22,29 @@ export function readTableDirectory<Column extends string>(
   format: TableFormat<Column>,
   issues: ValidationIssue[],
 ): Table<Column> {
-  const relativePaths = collectIssues(issues, () => listFiles(directory));
-  if (relativePaths === undefined) return { directory, rows: [], isComplete: false };
-  const files = relativePaths.map((relativePath) =>
-    collectIssues(issues, () => readTableFile(path.join(directory, relativePath), format, issues)),
+  const filePaths = collectIssues(issues, () => listTableFiles(directory));
+  if (filePaths === undefined) return { directory, rows: [], isComplete: false };
+  const files = filePaths.map((filePath) =>
+    collectIssues(issues, () => readTableFile(filePath, format, issues)),
   );
   const rows = files.flatMap((fileRows) => fileRows ?? []);
   return { directory, rows, isComplete: !files.includes(undefined) };
+}
+
+/** "Save As" leaves the original beside the edited file, and only the editor knows which is right. */
+function listTableFiles(directory: string): string[] {
+  const pathsByStem = new Map<string, string>();
+  const issues: ValidationIssue[] = [];
+  for (const relativePath of listFiles(directory)) {
+    const location = path.join(directory, relativePath);
+    const stem = relativePath.replace(/\.\w+$/, '');
+    const otherPath = pathsByStem.get(stem);
+    if (otherPath === undefined) pathsByStem.set(stem, location);
+    else
+      issues.push({ location, message: `Same table as ${otherPath}; keep only the edited file` });
+  }
+  if (issues.length > 0) throw new ContentError(issues);
+  return [...pathsByStem.values()];
 }
 
 /**

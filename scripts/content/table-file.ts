@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { cleanText } from './clean-text';
+import { cleanText, foldArabicForms } from './clean-text';
 import { ContentError, type ValidationIssue } from './content-error';
 import { readFileBytes, runFileOperation } from './files';
 
@@ -23,7 +23,22 @@ const DELIMITERS_BY_EXTENSION = new Map([
   ['.csv', ','],
 ]);
 
+const PARSER_OPTIONS = {
+  // The BOM also selects UTF-16.
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  // A file written in a text editor may have literal quotation marks and omit empty last fields.
+  relax_quotes: true,
+  relax_column_count: true,
+};
+
 const SAVE_INSTRUCTION = 'save the file as "CSV UTF-8" or "Unicode Text"';
+
+/** `#NAME?`, `#N/A` and the like, in any language of Excel, and LibreOffice's `Err:509`. */
+const ERROR_VALUE_PATTERN = /^(#\S+|Err:\d+)$/;
+
+/** A line break, an id and a delimiter: inside a field, they are the start of another row. */
+const ROW_START_PATTERN = /[\r\n][\w-]+[\t,]/;
 
 /**
  * Reads a delimited file whose header names the columns of `format`. A missing field is empty.
@@ -38,11 +53,21 @@ export function readTableFile<Column extends string>(
   const columnIndexes = findColumnIndexes(header, format);
   const columnCount = header.fields.findLastIndex(Boolean) + 1;
   return records.map(({ location, fields }) => {
-    const message = findFieldError(fields, columnCount);
-    if (message !== undefined) issues.push({ location, message });
-    const values = columnIndexes.map(([column, index]) => [column, fields[index] ?? '']);
-    return { ...Object.fromEntries(values), location };
+    const values = columnIndexes.map(([column, index]) => [column, fields[index] ?? ''] as const);
+    const causes = values
+      .filter(([, value]) => ERROR_VALUE_PATTERN.test(value))
+      .map(([column, value]) => `the spreadsheet error value ${value} in column ${column}`);
+    const extraField = fields.slice(columnCount).find(Boolean);
+    if (extraField) causes.push(`more than ${columnCount} fields: unexpected "${extraField}"`);
+    issues.push(...causes.map((cause) => ({ location, message: `Row ${fields[0]} has ${cause}` })));
+    return { ...Object.fromEntries(values), location } as TableRow<Column>;
   });
+}
+
+/** Like `Number`, and also reads Persian and Arabic digits. */
+export function parseNumber(field: string): number {
+  // U+0660 and U+06F0 are the zeros, so the low four bits of a digit are its value.
+  return Number(field.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16)));
 }
 
 /** A record's location has its row number in a spreadsheet. */
@@ -54,19 +79,23 @@ function readRecords(filePath: string): TableRecord[] {
   }
   const bytes = readFileBytes(filePath);
   const records = runFileOperation(filePath, 'Invalid table', () =>
-    parse(bytes, { delimiter, bom: true, relax_quotes: true, relax_column_count: true }),
+    parse(bytes, { ...PARSER_OPTIONS, delimiter }),
   );
-  // The parser decodes an invalid byte as U+FFFD.
-  if (records.flat().some((field) => field.includes('\ufffd'))) {
-    const message = `Invalid encoding; ${SAVE_INSTRUCTION}`;
-    throw new ContentError([{ location: filePath, message }]);
-  }
   return records
-    .map((fields, index) => ({
-      location: `${filePath}:${index + 1}`,
-      fields: fields.map(cleanText),
-    }))
+    .map((fields, index) => cleanRecord({ location: `${filePath}:${index + 1}`, fields }))
     .filter((record) => record.fields.some(Boolean));
+}
+
+function cleanRecord({ location, fields }: TableRecord): TableRecord {
+  // The parser decodes an invalid byte as U+FFFD, and UTF-16 without a BOM with NUL characters.
+  if (fields.some((field) => field.includes('\ufffd') || field.includes('\0'))) {
+    throw new ContentError([{ location, message: `Invalid encoding; ${SAVE_INSTRUCTION}` }]);
+  }
+  if (fields.some((field) => ROW_START_PATTERN.test(field))) {
+    const message = `Row ${fields[0]} has a quotation mark that is not closed before the next row`;
+    throw new ContentError([{ location, message }]);
+  }
+  return { location, fields: fields.map((field) => cleanText(foldArabicForms(field))) };
 }
 
 /** Column names match in any order and letter case. Other columns are ignored. */
@@ -79,17 +108,9 @@ function findColumnIndexes(
     const index = names.indexOf(column.toLowerCase());
     const isMissing = index === -1 && columns.includes(column);
     if (isMissing || index !== names.lastIndexOf(column.toLowerCase())) {
-      const message = `Invalid header ${JSON.stringify(header.fields)}: expected the columns ${columns.join(', ')}, each once`;
+      const message = `Invalid header ${JSON.stringify(header.fields)}: expected the columns ${columns.join(', ')}, each once, separated by commas in a .csv file and by tabs in a .tsv or "Unicode Text" file`;
       throw new ContentError([{ location: header.location, message }]);
     }
     return [column, index];
   });
-}
-
-function findFieldError(fields: string[], columnCount: number): string | undefined {
-  const extraField = fields.slice(columnCount).find(Boolean);
-  if (extraField !== undefined) {
-    return `Row ${fields[0]} has more than ${columnCount} fields: unexpected "${extraField}"`;
-  }
-  return undefined;
 }

@@ -3,6 +3,7 @@ import { joinWords, splitWords, type Word, ZWNJ } from '@/lib/persian/normalize'
 import { getSecondOffset } from '@/lib/reading/text-segments';
 import { ContentError, collectIssues, type ValidationIssue } from './content-error';
 import type { OccurrenceRow } from './glossary-source';
+import { parseNumber } from './table-file';
 
 /** Returns `couplets` with a WordRef for each valid occurrence; appends the rest to `issues`. */
 export function addWordRefs(
@@ -71,11 +72,11 @@ function selectSpan(spans: TextSpan[], row: OccurrenceRow): TextSpan {
       `occurrence is empty, but surface "${surface}" has ${spans.length} matches`,
     );
   }
-  const span = spans[occurrence === '' ? 0 : Number(occurrence) - 1];
+  const span = spans[occurrence === '' ? 0 : parseNumber(occurrence) - 1];
   if (span === undefined) {
     throw createRowError(
       row,
-      `occurrence "${occurrence}" is not an ASCII integer from 1 to ${spans.length}, the match count of surface "${surface}"`,
+      `occurrence "${occurrence}" is not an integer from 1 to ${spans.length}, the match count of surface "${surface}"`,
     );
   }
   return span;

@@ -48,3 +48,11 @@ test('the sample book has an entry used in a free and a locked section', () => {
 test('the sample glossary runs from the first letter of the alphabet to the last', () => {
   expect([book.glossEntries[0].letter, book.glossEntries.at(-1)?.letter]).toEqual(['ا', 'ی']);
 });
+
+test('the sample book names no poem by its title', () => {
+  expect(book.poems.filter((poem) => poem.name === poem.title)).toEqual([]);
+});
+
+test('the sample book has a negated form with its own meaning', () => {
+  expect(book.getCouplet('p103-23').wordRefs).toMatchObject([{ formMeaning: 'نترس' }]);
+});

@@ -2,6 +2,7 @@ import {
   buildFromFiles,
   createGlossaryFiles,
   type FileTree,
+  formatTable,
   TABLE_FILES,
 } from '@/__tests__/support/content-files';
 
@@ -75,4 +76,26 @@ test.each([
 ])('buildBookPackage rejects %s with its file and line', (_, row, expectedPattern) => {
   const files = createGlossaryFiles([ENTRY_ROW, '', row], [OCCURRENCE_ROW]);
   expect(() => buildWithGlossary(files)).toThrow(new RegExp(`all\\.tsv:4: .*${expectedPattern}`));
+});
+
+test.each([
+  ['Persian', '۲'],
+  ['Arabic', '٢'],
+])('buildBookPackage reads an occurrence in %s digits', (_, occurrence) => {
+  const [{ wordRefs }] = buildWithOccurrences(`p1-0|word|${occurrence}|ملک`).couplets;
+  expect(wordRefs).toMatchObject([{ start: 31 }]);
+});
+
+test('buildBookPackage stores the formMeaning of an occurrence', () => {
+  const [{ wordRefs }] = buildWithOccurrences('p1-0|word||نیست|وجود ندارد').couplets;
+  expect(wordRefs[0].formMeaning).toBe('وجود ندارد');
+});
+
+test.each([
+  ['an empty field', ['coupletId|glossId|occurrence|surface|formMeaning', 'p1-0|word||باغ|']],
+  ['an absent field', ['coupletId|glossId|occurrence|surface|formMeaning', OCCURRENCE_ROW]],
+  ['a file without the column', ['coupletId|glossId|occurrence|surface', OCCURRENCE_ROW]],
+])('buildBookPackage omits formMeaning for %s', (_, rows) => {
+  const [{ wordRefs }] = buildWithGlossary({ 'occurrences/s0/p1.tsv': formatTable(rows) }).couplets;
+  expect(wordRefs).toStrictEqual([{ start: 12, end: 16, glossId: 'word' }]);
 });
