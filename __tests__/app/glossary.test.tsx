@@ -10,7 +10,6 @@ import {
   queryUnlockTitle,
   typeQuery,
 } from '@/__tests__/support/screen';
-import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { GlossEntry } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -73,7 +72,7 @@ describe('Glossary Entry', () => {
   test('a couplet opens the Reader there', async () => {
     await pressButton(freeCouplet.first);
 
-    expect(listHighlightedCouplets()).toEqual([formatCoupletNumber(freeCouplet.index)]);
+    expect(listHighlightedCouplets()).toEqual(['بیت ۸']);
   });
 
   test('a locked couplet does not expose its second hemistich', () => {

@@ -15,7 +15,12 @@ import { formatSectionName } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 
-const ATTRIBUTION = joinLabels(book.title, formatSectionName(freeSection), 'شعر ۱', freePoem.title);
+const ATTRIBUTION = joinLabels(
+  book.title,
+  formatSectionName(freeSection),
+  'شعر\u00a0۱',
+  freePoem.title,
+);
 
 let services: FakeServices;
 

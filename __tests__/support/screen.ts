@@ -81,7 +81,7 @@ export function listHighlightedCouplets() {
       (row) =>
         StyleSheet.flatten(row.props.style).backgroundColor === HIGHLIGHT_STYLE.backgroundColor,
     )
-    .map((row) => row.props.accessibilityLabel.split('،')[0]);
+    .map((row) => row.props.accessibilityLabel.split('،')[0].replace(/\s/g, ' '));
 }
 
 export function getGlossedWord(poem: Poem, coupletIndex: number) {

@@ -41,7 +41,7 @@ export function getText(page: Page, text: string) {
 }
 
 export function getCoupletRow(page: Page, coupletIndex: number) {
-  const name = new RegExp(`^${formatCoupletNumber(coupletIndex)}،`);
+  const name = createLabelPattern(formatCoupletNumber(coupletIndex));
   return page.getByRole('listitem', { name, includeHidden: true }).filter({ visible: true });
 }
 
