@@ -17,7 +17,6 @@ import { ReaderScreen } from './screens/ReaderScreen';
 import { SearchScreen } from './screens/SearchScreen';
 import { SectionScreen } from './screens/SectionScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
-import { UnlockScreen } from './screens/UnlockScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -52,7 +51,6 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
-        <Stack.Screen name="Unlock" component={UnlockScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

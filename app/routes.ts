@@ -13,8 +13,6 @@ export type RouteParams = {
   Downloads: { sectionId: string } | undefined;
   Settings: undefined;
   About: undefined;
-  /** Success returns to the previous screen, or replaces the Reader's poem with `nextPoemId`. */
-  Unlock: { sectionId: string; nextPoemId?: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

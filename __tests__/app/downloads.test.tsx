@@ -138,11 +138,12 @@ test('a file of a locked section can be deleted', async () => {
   expect(files.listFiles()).toEqual([]);
 });
 
-test('a purchase from a locked section returns to Downloads', async () => {
+test('Back after a purchase from a locked section returns to Downloads', async () => {
   await openDownloadsWithFile(freePoem);
   await pressButton(lockedSection.title);
-
   await completePurchase();
+
+  await pressButton(t('common.back'));
 
   expect(
     getButton(joinLabels(t('downloads.downloadSection'), lockedSection.title)),

@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import {
   createFakeServices,
   type FakeServices,
+  pressAndroidBack,
   readStoredValue,
   renderApp,
   setAppState,
@@ -60,6 +62,19 @@ describe('a refund while a paid poem is open and playing', () => {
   test('removes the verses from the Reader and from the back stack', () => {
     expect(queryUnlockTitle()).toBeOnTheScreen();
     expect(isTextExposed(getCouplet(lockedPoem, 0).first)).toBe(false);
+  });
+
+  test.each([
+    ['Close', () => pressButton(t('common.close'))],
+    ['Android Back', pressAndroidBack],
+  ])('needs one %s to leave Unlock', async (_, leaveUnlock) => {
+    await leaveUnlock();
+
+    expect(screen.getByRole('heading', { name: t('home.contents') })).toBeOnTheScreen();
+  });
+
+  test('leaves no second Unlock for a back swipe to reveal', () => {
+    expect(screen.getAllByText(t('unlock.title'), { includeHiddenElements: true })).toHaveLength(1);
   });
 
   test('stops playback', () => {

@@ -10,7 +10,7 @@ export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const range = lookup?.range ?? null;
   const poem = book.getPoem(poemId);
   return (
-    <AccessGate key={poemId} section={book.getSection(poem.sectionId)}>
+    <AccessGate key={poemId} section={book.getSection(poem.sectionId)} poem={poem}>
       <Reader poem={poem} initialIndex={range?.fromIndex ?? coupletIndex} initialRange={range} />
     </AccessGate>
   );

@@ -35,7 +35,7 @@ export function SectionDownloadsRow({
         title={section.title}
         detail={detail}
         trailing={<DisclosureIcon isLocked />}
-        onPress={() => navigation.navigate('Unlock', { sectionId: section.id })}
+        onPress={() => navigation.navigate('Section', { sectionId: section.id })}
       />
     );
   }

@@ -63,7 +63,7 @@ function usePoemLink(poem: Poem): PoemLink {
 
   function openPoem(): void {
     if (!navigation.isFocused()) return;
-    if (isLocked) navigation.navigate('Unlock', { sectionId: section.id, nextPoemId: poem.id });
+    if (isLocked) navigation.dispatch(StackActions.push('Reader', { poemId: poem.id }));
     else navigation.dispatch(StackActions.replace('Reader', { poemId: poem.id }));
   }
 

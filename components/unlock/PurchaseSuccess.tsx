@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,15 +7,13 @@ import { t } from '@/locales/i18n';
 export const CONTINUE_DELAY_MS = 2000;
 
 export function PurchaseSuccess({ onContinue }: { onContinue(): void }): ReactNode {
-  const isFocused = useIsFocused();
   const handleTimeout = useEffectEvent(onContinue);
   useAnnouncement(t('unlock.outcome.owned'));
 
   useEffect(() => {
-    if (!isFocused) return;
     const timer = setTimeout(() => handleTimeout(), CONTINUE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isFocused]);
+  }, []);
 
   return (
     <EmptyState

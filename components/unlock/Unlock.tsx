@@ -9,8 +9,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Medallion } from '@/components/ui/Medallion';
 import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useEntitlement } from '@/contexts/EntitlementContext';
+import { usePopOnBlur } from '@/hooks/use-pop-on-blur';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
-import type { Section } from '@/lib/book/book-package';
+import type { Poem, Section } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
 import { COMPACT_FONT_SCALE, CONTENT_COLUMN, RADIUS, SPACING } from '@/theme/tokens';
 import { Benefits } from './Benefits';
@@ -23,11 +24,12 @@ const MEDALLION_HEIGHT = { min: 56, max: 176 };
 
 interface UnlockProps {
   section: Section;
+  poem?: Poem;
   /** Called after the success state has been shown. */
   onContinue(): void;
 }
 
-export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
+export function Unlock({ section, poem, onContinue }: UnlockProps): ReactNode {
   const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -35,6 +37,8 @@ export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
   const { full } = useEntitlement();
   const { height } = useWindowDimensions();
   const medallionHeight = Math.min(height - TEXT_CONTENT_HEIGHT, MEDALLION_HEIGHT.max);
+  // A refund locks every paid screen in the stack. Only the top one stays.
+  usePopOnBlur();
   return (
     <Screen isFullWidth header={<View style={[styles.statusBar, { height: insets.top }]} />}>
       {isFocused && <StatusBar style="light" />}
@@ -51,7 +55,9 @@ export function Unlock({ section, onContinue }: UnlockProps): ReactNode {
             {t('unlock.title')}
           </AppText>
           <AppText variant="detail" color="coverAccent" isCentered>
-            {t(full ? 'unlock.sectionOpened' : 'unlock.section', { section: section.title })}
+            {t(full ? 'unlock.sectionOpened' : 'unlock.section', {
+              section: poem?.name ?? section.title,
+            })}
           </AppText>
           <View style={styles.close}>
             <IconButton
