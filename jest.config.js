@@ -4,8 +4,9 @@ const sharedConfig = {
   setupFiles: ['<rootDir>/__tests__/support/mock-report-error.ts'],
 };
 
-function createNodeProject(displayName, testPattern) {
-  return { ...sharedConfig, displayName, testMatch: [`<rootDir>/__tests__/${testPattern}`] };
+function createNodeProject(displayName, ...testPatterns) {
+  const testMatch = testPatterns.map((testPattern) => `<rootDir>/__tests__/${testPattern}`);
+  return { ...sharedConfig, displayName, testMatch };
 }
 
 /** As in Metro, React Compiler runs on the app's modules and not on its packages. */
@@ -14,9 +15,9 @@ function createTransformer(platform, isNodeModule) {
   return ['babel-jest', { caller: { ...caller, isNodeModule } }];
 }
 
-function createPlatformProject(platform, testPattern) {
+function createPlatformProject(platform, ...testPatterns) {
   return {
-    ...createNodeProject(platform, testPattern),
+    ...createNodeProject(platform, ...testPatterns),
     preset: `jest-expo/${platform}`,
     transform: {
       '/node_modules/.+\\.[jt]sx?$': createTransformer(platform, true),
@@ -35,8 +36,12 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('rules', 'lib/**/*.test.ts'),
-    createNodeProject('pipeline', '{scripts,dev}/**/*.test.ts'),
-    createPlatformProject('ios', '{acceptance,app,services,theme,locales}/**/*.test.{ts,tsx}'),
+    createNodeProject('pipeline', '{scripts,dev,native}/**/*.test.ts'),
+    createPlatformProject(
+      'ios',
+      '{acceptance,app,services,theme,locales}/**/*.test.{ts,tsx}',
+      'dev/*.test.tsx',
+    ),
     createPlatformProject('android', 'acceptance/**/*.test.tsx'),
   ],
 };
