@@ -5,7 +5,7 @@ const i18next = require('eslint-plugin-i18next');
 /** A layer may import the layers after it, never those before it. */
 const LAYERS = ['app', 'components', 'hooks', 'contexts', 'services', 'lib'];
 const LEAVES = ['theme', 'locales'];
-const TOOLING = ['dev', 'scripts', '__tests__', 'e2e', 'server'];
+const TOOLING = ['dev', 'scripts', 'plugins', '__tests__', 'e2e', 'server'];
 
 const PARENT_IMPORTS = { regex: '^\\.\\./', message: 'Import other directories through "@/".' };
 const FRAMEWORK_IMPORTS = {
@@ -15,6 +15,13 @@ const FRAMEWORK_IMPORTS = {
 const DEVICE_IMPORTS = {
   regex: 'async-storage|netinfo|^expo-(audio|clipboard|crypto|file-system)',
   message: 'Only services/ calls device libraries.',
+};
+
+/** TypeScript's libraries declare all of Intl, so tsconfig.json cannot restrict it. */
+const HERMES_INTL = {
+  object: 'Intl',
+  allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+  message: 'Hermes implements no other member of Intl.',
 };
 
 function restrictImports(files, forbiddenDirectories, otherPatterns = []) {
@@ -59,6 +66,10 @@ module.exports = defineConfig([
     files: ['app/**/*.tsx', 'components/**/*.tsx'],
     plugins: { i18next },
     rules: { 'i18next/no-literal-string': 'error' },
+  },
+  {
+    files: [...LAYERS, ...LEAVES].map((directory) => `${directory}/**/*.{ts,tsx}`),
+    rules: { 'no-restricted-properties': ['error', HERMES_INTL] },
   },
   restrictImports('index.tsx', TOOLING),
   ...LAYERS.map(restrictLayerImports),
