@@ -24,3 +24,11 @@ export function useNotice(): ExpiringValue<string> | null {
 export function useShowNotice(): (message: string) => void {
   return useRequiredContext(NoticeContext, 'NoticeContext').setValue;
 }
+
+/** Returns a function that hides the snackbar if it shows `message`. */
+export function useDismissNotice(): (message: string) => void {
+  const notice = useRequiredContext(NoticeContext, 'NoticeContext');
+  return (message) => {
+    if (notice.getState()?.value === message) notice.clearValue();
+  };
+}

@@ -1,7 +1,9 @@
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { findCurrentCoupletIndex } from '@/lib/playback/cues';
+import { useListeningController, usePlaybackController } from '@/contexts/PlaybackContext';
+import type { AudioTrack } from '@/lib/book/book-package';
 import { IDLE_PLAYBACK, type PlaybackState } from '@/lib/playback/playback-state';
+import type { CoupletRange } from '@/lib/reading/couplet-range';
 
 /**
  * Selects from one poem's playback state, which is idle while another poem plays.
@@ -16,7 +18,14 @@ export function usePoemPlayback<Value>(
   );
 }
 
-export function selectRecitedIndex({ track, status, positionMs }: PlaybackState): number | null {
-  const isReciting = status === 'buffering' || status === 'playing' || status === 'paused';
-  return track && isReciting ? findCurrentCoupletIndex(track.cues, positionMs) : null;
+export { selectRecitedIndex } from '@/lib/playback/playback-state';
+
+/** Returns the range of the current track that is being repeated. */
+export function useRepeatedRange(): CoupletRange | null {
+  return useStore(useListeningController().loop, (loop) => loop?.range ?? null);
+}
+
+export function useHasSource(track: AudioTrack): boolean {
+  const playback = usePlaybackController();
+  return useSyncExternalStore(playback.subscribeToSources, () => playback.hasSource(track));
 }

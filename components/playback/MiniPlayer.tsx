@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,43 +7,42 @@ import { Control } from '@/components/ui/Control';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { selectRecitedIndex } from '@/hooks/use-playback';
+import { useOpenRecitedPoem } from '@/hooks/use-open-recited-poem';
+import { useRepeatedRange } from '@/hooks/use-playback';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
-import { formatPoemLocation, formatPoemName } from '@/lib/book/book-labels';
+import { formatPoemLocation } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { PlayButton } from './PlayButton';
-import { STATUS_NOTES } from './playback-labels';
+import { formatRepeatedRange, STATUS_NOTES } from './playback-labels';
 
-/** The compact player, shown while a track is loaded, except for the poem `excludedPoemId`. */
-export function MiniPlayer({ excludedPoemId }: { excludedPoemId?: string }): ReactNode {
+/** The compact player, shown outside the Reader while a track is loaded. */
+export function MiniPlayer(): ReactNode {
   const styles = useStyles(styleSheets);
-  const navigation = useNavigation();
   const book = useBook();
   const playback = usePlaybackController();
+  const openRecitedPoem = useOpenRecitedPoem();
   const track = useStore(playback, (state) => state.track);
   const status = useStore(playback, (state) => state.status);
-  if (!track || track.poemId === excludedPoemId) return null;
+  const range = useRepeatedRange();
+  if (!track) return null;
   const poem = book.getPoem(track.poemId);
   const note = STATUS_NOTES[status];
-
-  const openPoem = (): void => {
-    const coupletIndex = selectRecitedIndex(playback.getState()) ?? undefined;
-    navigation.navigate('Reader', { poemId: poem.id, coupletIndex });
-  };
+  const detail =
+    note?.text ?? (range ? formatRepeatedRange(range) : formatPoemLocation(book, poem));
 
   return (
     <View style={styles.container}>
       <Card style={styles.card}>
         <PlayButton track={track} status={status} size={38} />
         <Control
-          label={joinLabels(t('playback.returnToPoem', { poem: formatPoemName(poem) }), note?.text)}
-          onPress={openPoem}
+          label={joinLabels(t('playback.returnToPoem', { poem: poem.name }), detail)}
+          onPress={() => openRecitedPoem(poem.id)}
           style={styles.titles}
         >
           <AppText variant="label" isCompact>
-            {poem.title}
+            {poem.name}
           </AppText>
           <AppText
             variant="caption"
@@ -52,7 +50,7 @@ export function MiniPlayer({ excludedPoemId }: { excludedPoemId?: string }): Rea
             isCompact
             numberOfLines={2}
           >
-            {note?.text ?? formatPoemLocation(book, poem)}
+            {detail}
           </AppText>
         </Control>
         <IconButton

@@ -23,10 +23,13 @@ interface PlayButtonProps {
   track: AudioTrack;
   status: PlaybackStatus;
   size: number;
+  /** Added to the label where the screen has another poem's Play too. */
+  poemName?: string;
   onPlay?(): void;
 }
 
-export function PlayButton({ track, status, size, onPlay }: PlayButtonProps): ReactNode {
+/** Pauses, resumes or retries the current track. */
+export function PlayButton({ track, status, size, poemName, onPlay }: PlayButtonProps): ReactNode {
   const playback = usePlaybackController();
   const { icon, label } = APPEARANCES[status];
 
@@ -41,7 +44,7 @@ export function PlayButton({ track, status, size, onPlay }: PlayButtonProps): Re
 
   return (
     <Control
-      label={label}
+      label={poemName ? t('playback.poemAction', { action: label, poem: poemName }) : label}
       aria-busy={status === 'buffering'}
       onPress={togglePlayback}
       style={styles.button}

@@ -16,15 +16,13 @@ export const SEEK_STEP_MS = 10_000;
 export function SeekBar({ track }: { track: AudioTrack }): ReactNode {
   const playback = usePlaybackController();
   const positionMs = usePoemPlayback(track.poemId, (state) => state.positionMs);
-  const isLoaded = usePoemPlayback(track.poemId, (state) => state.track !== null);
   // During a drag the slider's value is held, or each progress event would move the thumb back.
   const [drag, setDrag] = useState<{ startMs: number; currentMs: number } | null>(null);
   const elapsedTime = formatDuration(drag?.currentMs ?? positionMs);
 
   function seekTo(targetMs: number): void {
     setDrag(null);
-    if (isLoaded) playback.seekTo(targetMs);
-    else playback.play(track, targetMs);
+    playback.seekTo(targetMs);
   }
 
   return (

@@ -1,4 +1,6 @@
+import { formatRange } from '@/lib/book/book-labels';
 import type { PlaybackStatus } from '@/lib/playback/playback-state';
+import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';
 
@@ -9,3 +11,7 @@ export const STATUS_NOTES: Partial<Record<PlaybackStatus, { text: string; color:
   offline: { text: t('playback.offline'), color: 'danger' },
   failed: { text: t('playback.failed'), color: 'danger' },
 };
+
+export function formatRepeatedRange(range: CoupletRange): string {
+  return t('playback.repeating', { range: formatRange(range) });
+}

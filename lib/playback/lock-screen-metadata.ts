@@ -6,5 +6,5 @@ import type { LockScreenMetadata } from './audio-player';
 /** The section takes the `artist` field, because most lock screens omit `albumTitle`. */
 export function getLockScreenMetadata(book: Book, track: AudioTrack): LockScreenMetadata {
   const poem = book.getPoem(track.poemId);
-  return { title: poem.title, artist: formatPoemLocation(book, poem), albumTitle: book.title };
+  return { title: poem.name, artist: formatPoemLocation(book, poem), albumTitle: book.title };
 }

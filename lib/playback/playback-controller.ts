@@ -5,12 +5,13 @@ import type { AudioTrack } from '@/lib/book/book-package';
 import type { Connection } from '@/lib/network/connection';
 import type { Settings } from '@/lib/settings/settings';
 import { createValueStore, type ReadonlyStore } from '@/lib/store/store';
-import { createStallTimer } from '@/lib/timers/stall-timer';
+import { createStallTimer, STALL_TIMEOUT_MS } from '@/lib/timers/stall-timer';
 import type { AudioPlayer, PlayerError, PlayerUpdate } from './audio-player';
 import { getLockScreenMetadata } from './lock-screen-metadata';
 import {
   clampPositionMs,
-  getResumePositionMs,
+  findResumePositionMs,
+  getDurationMs,
   IDLE_PLAYBACK,
   isPlaybackActive,
   type PlaybackState,
@@ -18,6 +19,8 @@ import {
 
 /** An error further than this from the retried position is a new error, with its own retry. */
 const RETRY_WINDOW_MS = 10_000;
+/** The stall timeout of a stream whose file has been downloaded. iOS may not report a stall. */
+const REPLACEABLE_STREAM_TIMEOUT_MS = 1000;
 
 interface PlaybackDependencies {
   book: Book;
@@ -31,29 +34,35 @@ interface PlaybackDependencies {
   findLocalUri(track: AudioTrack): string | null;
 }
 
+/** Plays one track. What follows or repeats is decided by the `ListeningController`. */
 export interface PlaybackController extends ReadonlyStore<PlaybackState> {
-  /** Without `positionMs`, resumes the current track or restarts it. Ignores a locked track. */
+  /**
+   * Without `positionMs`, resumes the current track or restarts it. A track that is locked or has
+   * no source does not replace the current one.
+   */
   play(track: AudioTrack, positionMs?: number): void;
   pause(): void;
   seekTo(positionMs: number): void;
   seekBy(deltaMs: number): void;
   /** Returns to idle and clears the lock screen. */
   stop(): void;
-  /** Subscribes to the dependencies. The returned teardown also stops playback. */
-  start(): () => void;
-}
-
-interface Source {
-  track: AudioTrack;
-  uri: string;
-  isLocal: boolean;
+  /** True when `track` is downloaded or the device is online. */
+  hasSource(track: AudioTrack): boolean;
+  /** Notifies when the result of `hasSource` may have changed. */
+  subscribeToSources(listener: () => void): () => void;
+  /** The returned teardown also stops playback. */
+  subscribeToDependencies(): () => void;
 }
 
 export function createPlaybackController(dependencies: PlaybackDependencies): PlaybackController {
-  const { book, player, settings, entitlement, connection, downloads } = dependencies;
+  const { book, player, settings, entitlement, connection, downloads, findLocalUri } = dependencies;
   const { replaceState, ...store } = createValueStore(IDLE_PLAYBACK);
-  const stallTimer = createStallTimer(() => handleError('unplayable'));
-  let loadedSource: Source | null = null;
+  const stallTimer = createStallTimer(
+    () => handleError('unplayable'),
+    () => (hasNewFile() ? REPLACEABLE_STREAM_TIMEOUT_MS : STALL_TIMEOUT_MS),
+  );
+  let loadedUri: string | null = null;
+  let wasLoadedFromFile = false;
   let hasSourcePlayed = false;
   let retryPositionMs: number | null = null;
 
@@ -64,44 +73,56 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
     replaceState(state);
   }
 
-  function findSource(track: AudioTrack): Source | null {
-    const localUri = dependencies.findLocalUri(track);
-    if (localUri !== null) return { track, uri: localUri, isLocal: true };
-    if (connection.getState() === 'offline') return null;
-    return { track, uri: dependencies.getStreamUrl(track), isLocal: false };
+  function findSourceUri(track: AudioTrack): string | null {
+    const isOffline = connection.getState() === 'offline';
+    return findLocalUri(track) ?? (isOffline ? null : dependencies.getStreamUrl(track));
+  }
+
+  function hasSource(track: AudioTrack): boolean {
+    return findSourceUri(track) !== null;
+  }
+
+  /** True when the current track has been downloaded since it was last loaded. */
+  function hasNewFile(): boolean {
+    const { track } = store.getState();
+    return track !== null && !wasLoadedFromFile && findLocalUri(track) !== null;
   }
 
   function loadTrack(track: AudioTrack, positionMs: number): void {
-    loadedSource = findSource(track);
+    loadedUri = findSourceUri(track);
+    wasLoadedFromFile = findLocalUri(track) !== null;
     hasSourcePlayed = false;
-    if (loadedSource === null) {
-      unloadTrack({ track, status: 'offline', positionMs });
+    if (loadedUri === null) {
+      unloadTrack({ status: 'offline', positionMs });
       return;
     }
     player.load({
-      uri: loadedSource.uri,
+      uri: loadedUri,
       positionMs,
       rate: settings.getState().playbackRate,
       metadata: getLockScreenMetadata(book, track),
-      onUpdate: handleUpdate,
+      onUpdate: (update) => handleUpdate(track, update),
       onError: handleError,
     });
     updateState({ track, status: 'buffering', positionMs });
   }
 
   function unloadTrack(changes: Partial<PlaybackState>): void {
-    loadedSource = null;
+    loadedUri = null;
     player.unload();
     updateState(changes);
   }
 
-  function handleUpdate(update: PlayerUpdate): void {
-    const { status, positionMs } = store.getState();
-    hasSourcePlayed ||= update.status === 'playing';
-    const isUnchanged = update.status === status && update.positionMs === positionMs;
+  function handleUpdate(track: AudioTrack, update: PlayerUpdate): void {
+    const state = store.getState();
+    const { status } = update;
+    const positionMs = status === 'ended' ? getDurationMs(track) : update.positionMs;
+    hasSourcePlayed ||= status === 'playing';
+    if (status === state.status && positionMs === state.positionMs) return;
     // A player that has reached the end goes on to report itself as paused.
-    const isPauseAfterEnd = status === 'ended' && update.status === 'paused';
-    if (!isUnchanged && !isPauseAfterEnd) updateState(update);
+    if (state.status === 'ended' && status === 'paused') return;
+    if (status === 'buffering' && hasNewFile()) loadTrack(track, positionMs);
+    else updateState({ status, positionMs });
   }
 
   function handleError(error: PlayerError): void {
@@ -110,8 +131,8 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
       retryPositionMs !== null && Math.abs(positionMs - retryPositionMs) <= RETRY_WINDOW_MS;
     if (track === null || !isPlaybackActive(status)) {
       unloadTrack({ status });
-    } else if (wasRetried) {
-      const isOffline = error === 'unreachable' || findSource(track) === null;
+    } else if (wasRetried && !hasNewFile()) {
+      const isOffline = error === 'unreachable' || !hasSource(track);
       unloadTrack({ status: isOffline ? 'offline' : 'failed' });
     } else {
       retryPositionMs = positionMs;
@@ -120,16 +141,17 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
   }
 
   function play(track: AudioTrack, requestedPositionMs?: number): void {
-    if (!isPoemAccessible(book, track.poemId, entitlement.getState())) return;
     const state = store.getState();
-    const startMs = requestedPositionMs ?? getResumePositionMs(state, track);
-    const positionMs = clampPositionMs(track, startMs);
+    const isCurrent = track.id === state.track?.id;
+    if (!isPoemAccessible(book, track.poemId, entitlement.getState())) return;
+    if (!isCurrent && !hasSource(track)) return;
+    const startMs = requestedPositionMs ?? findResumePositionMs(state, track) ?? 0;
     retryPositionMs = null;
-    if (loadedSource?.track.id !== track.id || loadedSource.uri !== findSource(track)?.uri) {
-      loadTrack(track, positionMs);
+    if (!isCurrent || loadedUri === null || loadedUri !== findSourceUri(track)) {
+      loadTrack(track, clampPositionMs(track, startMs));
       return;
     }
-    if (positionMs !== state.positionMs) seekTo(positionMs);
+    if (startMs !== state.positionMs) seekTo(startMs);
     if (isPlaybackActive(state.status)) return;
     player.play();
     updateState({ status: hasSourcePlayed ? 'playing' : 'buffering' });
@@ -145,7 +167,7 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
     const { track, status } = store.getState();
     if (track === null) return;
     const positionMs = clampPositionMs(track, requestedPositionMs);
-    if (loadedSource !== null) player.seekTo(positionMs);
+    if (loadedUri !== null) player.seekTo(positionMs);
     updateState({ status: status === 'ended' ? 'paused' : status, positionMs });
   }
 
@@ -167,28 +189,45 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
     if (isOnline && store.getState().status === 'offline') updateState({ status: 'paused' });
   }
 
-  function replaceDeletedSource(): void {
-    if (!loadedSource?.isLocal) return;
-    if (dependencies.findLocalUri(loadedSource.track) !== null) return;
-    const { status, positionMs } = store.getState();
-    if (isPlaybackActive(status)) loadTrack(loadedSource.track, positionMs);
+  /** A stream that is playing or paused stays loaded, because a reload is audible. */
+  function handleNewFile(): void {
+    const { track, status, positionMs } = store.getState();
+    if (track === null || !hasNewFile()) return;
+    if (status === 'buffering') loadTrack(track, positionMs);
+    else if (status === 'offline' || status === 'failed') updateState({ status: 'paused' });
+  }
+
+  function handleDeletedFile(): void {
+    const { track, status, positionMs } = store.getState();
+    if (track === null || !wasLoadedFromFile || findLocalUri(track) !== null) return;
+    wasLoadedFromFile = false;
+    if (isPlaybackActive(status)) loadTrack(track, positionMs);
     else unloadTrack({ status });
   }
 
-  function start(): () => void {
-    const unsubscribers = [
+  function subscribeToSources(listener: () => void): () => void {
+    return combineTeardowns([connection.subscribe(listener), downloads.subscribe(listener)]);
+  }
+
+  function subscribeToDependencies(): () => void {
+    return combineTeardowns([
       settings.subscribe(({ playbackRate }, previous) => {
         if (playbackRate !== previous.playbackRate) player.setRate(playbackRate);
       }),
       entitlement.subscribe(stopLockedTrack),
       connection.subscribe(clearOfflineStatus),
-      downloads.subscribe(replaceDeletedSource),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribers) unsubscribe();
-      stop();
-    };
+      downloads.subscribe(handleNewFile),
+      downloads.subscribe(handleDeletedFile),
+      stop,
+    ]);
   }
 
-  return { ...store, play, pause, seekTo, seekBy, stop, start };
+  const commands = { play, pause, seekTo, seekBy, stop };
+  return { ...store, ...commands, hasSource, subscribeToSources, subscribeToDependencies };
+}
+
+function combineTeardowns(teardowns: (() => void)[]): () => void {
+  return () => {
+    for (const teardown of teardowns) teardown();
+  };
 }

@@ -1,4 +1,4 @@
-const STALL_TIMEOUT_MS = 20_000;
+export const STALL_TIMEOUT_MS = 20_000;
 const TICK_MS = 1000;
 
 interface StallTimer {
@@ -7,11 +7,14 @@ interface StallTimer {
 }
 
 /**
- * Calls `onTimeout` once, `STALL_TIMEOUT_MS` after the last restart. It counts ticks, so time spent
+ * Calls `onTimeout` once, `getTimeoutMs()` after the last restart. It counts ticks, so time spent
  * suspended is excluded: one long timeout would fire as the app resumes, ahead of the progress
  * events of a transfer that continued in the background.
  */
-export function createStallTimer(onTimeout: () => void): StallTimer {
+export function createStallTimer(
+  onTimeout: () => void,
+  getTimeoutMs: () => number = () => STALL_TIMEOUT_MS,
+): StallTimer {
   let intervalId: ReturnType<typeof setInterval> | undefined;
 
   function stop(): void {
@@ -23,7 +26,7 @@ export function createStallTimer(onTimeout: () => void): StallTimer {
     let elapsedMs = 0;
     intervalId = setInterval(() => {
       elapsedMs += TICK_MS;
-      if (elapsedMs < STALL_TIMEOUT_MS) return;
+      if (elapsedMs < getTimeoutMs()) return;
       stop();
       onTimeout();
     }, TICK_MS);

@@ -1,3 +1,4 @@
+import { reportError } from '@/lib/errors/report-error';
 import type { PlayerError } from '@/lib/playback/audio-player';
 
 /**
@@ -9,7 +10,8 @@ export async function classifyPlayerError(uri: string): Promise<PlayerError> {
   try {
     await fetch(uri, { method: 'HEAD' });
     return 'unplayable';
-  } catch {
+  } catch (error) {
+    reportError(`reach the stream ${uri}`, error);
     return 'unreachable';
   }
 }

@@ -1,4 +1,5 @@
 import { createAudioPlayer, type AudioPlayer as NativePlayer, setAudioModeAsync } from 'expo-audio';
+import { reportError } from '@/lib/errors/report-error';
 import type { AudioPlayer, LoadRequest, LockScreenMetadata } from '@/lib/playback/audio-player';
 import { openSourceSession, type SourceSession } from './source-session';
 
@@ -10,8 +11,8 @@ export function createDeviceAudioPlayer(): AudioPlayer {
 
   function load(request: LoadRequest): void {
     session?.close();
-    // On iOS each lock screen activation adds another set of command handlers, so a track change
-    // updates the metadata only.
+    // A track change updates the metadata only. Android cannot start the playback service from the
+    // background, and on iOS each lock screen activation registers its command handlers again.
     if (nativePlayer === null) nativePlayer = createNativePlayer(request.metadata);
     else nativePlayer.updateLockScreenMetadata(request.metadata);
     session = openSourceSession(nativePlayer, request);
@@ -42,9 +43,7 @@ function createNativePlayer(metadata: LockScreenMetadata): NativePlayer {
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     interruptionMode: 'doNotMix',
-  }).catch((error: unknown) => {
-    console.warn('setAudioModeAsync failed; playback will stop in the background', error);
-  });
+  }).catch((error: unknown) => reportError('enable background playback', error));
   // Without keepAudioSessionActive, iOS deactivates the session 100 ms after a pause, which can
   // stop the track that was started in the meantime.
   const player = createAudioPlayer(null, {

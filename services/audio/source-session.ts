@@ -1,4 +1,5 @@
 import type { AudioStatus, AudioPlayer as NativePlayer } from 'expo-audio';
+import { reportError } from '@/lib/errors/report-error';
 import type { AudioPlayer, LoadRequest, PlayerUpdate } from '@/lib/playback/audio-player';
 import { classifyPlayerError } from './classify-player-error';
 
@@ -19,9 +20,10 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
   let reportedStatus: PlayerUpdate['status'] = 'buffering';
   let pendingSeekCount = 0;
 
-  async function reportError(): Promise<void> {
+  async function handleError(cause: unknown): Promise<void> {
     if (phase === 'failed' || phase === 'closed') return;
     phase = 'failed';
+    reportError(`play ${request.uri}`, cause);
     const error = await classifyPlayerError(request.uri);
     if (phase === 'failed') request.onError(error);
   }
@@ -38,16 +40,16 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
     if (!shouldPlay || !isReady()) return;
     try {
       player.play();
-    } catch {
+    } catch (error) {
       // iOS throws when it cannot activate the audio session, for example during a call.
-      reportError();
+      handleError(error);
     }
   }
 
   async function seekNativePlayer(positionMs: number): Promise<void> {
     pendingSeekCount += 1;
     // The default tolerance on iOS is unlimited, which would miss the start of a couplet.
-    await player.seekTo(positionMs / 1000, 0, 0).catch(reportError);
+    await player.seekTo(positionMs / 1000, 0, 0).catch(handleError);
     pendingSeekCount -= 1;
     playWhenReady();
   }
@@ -80,7 +82,7 @@ export function openSourceSession(player: NativePlayer, request: LoadRequest): S
   }
 
   function handleStatusEvent(event: AudioStatus): void {
-    if (event.error) reportError();
+    if (event.error) handleError(event.error);
     else if (isReady()) reportUpdate(event);
     // A queued event can describe the previous source, so `event.isLoaded` is not reliable.
     else if (phase === 'loading' && player.isLoaded) handleLoaded();

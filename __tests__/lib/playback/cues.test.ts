@@ -1,4 +1,4 @@
-import { findCueStartMs, findCurrentCoupletIndex } from '@/lib/playback/cues';
+import { findCurrentCoupletIndex, findTimeRange, getCoupletStartMs } from '@/lib/playback/cues';
 
 // The reciter repeats couplet 0 and omits couplet 2.
 const cues = [
@@ -23,10 +23,28 @@ test('findCurrentCoupletIndex returns null for a track without cues', () => {
   expect(findCurrentCoupletIndex([], 5000)).toBeNull();
 });
 
-test('findCueStartMs returns the first cue of a repeated couplet', () => {
-  expect(findCueStartMs(cues, 0)).toBe(2000);
+test.each([
+  ['its cue', 3, 12_000],
+  ['the introduction for the first couplet', 0, 0],
+  ["the previous couplet's cue for an omitted couplet", 2, 6000],
+])('getCoupletStartMs returns %s', (_case, coupletIndex, expectedMs) => {
+  expect(getCoupletStartMs(cues, coupletIndex)).toBe(expectedMs);
 });
 
-test('findCueStartMs returns null for a couplet without a cue', () => {
-  expect(findCueStartMs(cues, 2)).toBeNull();
+test('getCoupletStartMs returns 0 for a track without cues', () => {
+  expect(getCoupletStartMs([], 7)).toBe(0);
+});
+
+test.each([
+  ['the first recital of a repeated couplet', 0, 0, 2000, 6000],
+  ['a repetition that stays within the range', 0, 1, 2000, 12_000],
+  ['a range whose last couplet is omitted', 1, 2, 6000, 9000],
+  ['a range whose first couplet is omitted', 2, 3, 12_000, Number.POSITIVE_INFINITY],
+  ['a range that the reciter leaves and returns to', 1, 3, 6000, Number.POSITIVE_INFINITY],
+])('findTimeRange covers %s', (_case, fromIndex, toIndex, startMs, endMs) => {
+  expect(findTimeRange(cues, { fromIndex, toIndex })).toEqual({ startMs, endMs });
+});
+
+test('findTimeRange returns null for a range without a cue', () => {
+  expect(findTimeRange(cues, { fromIndex: 2, toIndex: 2 })).toBeNull();
 });

@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { type AudioStatus, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { createMockNativePlayer } from '@/__tests__/support/mock-native-player';
+import { reportError } from '@/lib/errors/report-error';
 import { createDeviceAudioPlayer } from '@/services/audio/device-audio-player';
 
 jest.mock('expo-audio', () => ({
@@ -54,24 +55,58 @@ test('a second load reuses the native player and its lock screen activation', ()
   expect(nativePlayer.updateLockScreenMetadata).toHaveBeenCalledWith(nextMetadata);
 });
 
-test('a source plays at its rate only after it has loaded and sought exactly', async () => {
+test('a source is given its rate once it has loaded', () => {
+  expect(playSource().nativePlayer.setPlaybackRate).toHaveBeenCalledWith(1.25, 'high');
+});
+
+test('a source seeks to its start position with no tolerance', () => {
   const { nativePlayer } = loadSource(createRequest({ positionMs: 7500 }));
   nativePlayer.finishLoading();
-  expect(nativePlayer.setPlaybackRate).toHaveBeenCalledWith(1.25, 'high');
   expect(nativePlayer.seekTo).toHaveBeenCalledWith(7.5, 0, 0);
+});
+
+test('a source plays only after the seek to its start position', async () => {
+  const { nativePlayer } = loadSource(createRequest({ positionMs: 7500 }));
+  nativePlayer.finishLoading();
   expect(nativePlayer.play).not.toHaveBeenCalled();
   await flushPromises();
   expect(nativePlayer.play).toHaveBeenCalledTimes(1);
 });
 
-test('a pause and a seek during loading apply once the source has loaded', async () => {
+test('a pause during loading keeps the loaded source paused', () => {
   const { player, nativePlayer } = loadSource();
   player.pause();
+  nativePlayer.finishLoading();
+  expect(nativePlayer.play).not.toHaveBeenCalled();
+});
+
+test('a seek during loading applies once the source has loaded', () => {
+  const { player, nativePlayer } = loadSource();
   player.seekTo(3000);
   nativePlayer.finishLoading();
-  await flushPromises();
   expect(nativePlayer.seekTo.mock.calls).toEqual([[3, 0, 0]]);
-  expect(nativePlayer.play).not.toHaveBeenCalled();
+});
+
+test('a source loaded from the ended callback plays on the same native player', () => {
+  const { player, nativePlayer, request } = playSource();
+  request.onUpdate.mockImplementation(() => player.load(createRequest()));
+  nativePlayer.emitStatus({ didJustFinish: true });
+  nativePlayer.finishLoading();
+  expect(nativePlayer.playing).toBe(true);
+  expect(nativePlayer.release).not.toHaveBeenCalled();
+});
+
+test('a seek and a play from the ended callback resume playback', async () => {
+  const { player, nativePlayer, request } = playSource();
+  request.onUpdate.mockImplementation(() => {
+    player.seekTo(1000);
+    player.play();
+  });
+  nativePlayer.emitStatus({ didJustFinish: true });
+  // iOS also reports the pause at the end of the item.
+  nativePlayer.emitStatus({ playing: false });
+  await flushPromises();
+  expect(nativePlayer.playing).toBe(true);
 });
 
 test('an event of the previous source reaches neither request', () => {
@@ -158,6 +193,11 @@ test.each([
   nativePlayer.emitStatus({ error: 'Source error' });
   await flushPromises();
   expect(request.onError.mock.calls).toEqual([[error]]);
+});
+
+test('a player error is logged with its URI', () => {
+  loadSource().nativePlayer.emitStatus({ error: 'Source error' });
+  expect(reportError).toHaveBeenCalledWith('play file:///audio/track.mp3', 'Source error');
 });
 
 test('a refused audio session is reported as an error', async () => {
