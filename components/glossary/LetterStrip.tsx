@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Adjustable } from '@/components/ui/Adjustable';
 import { AppText } from '@/components/ui/AppText';
-import { useBottomInset } from '@/contexts/BottomInsetContext';
+import { useBottomSafeArea } from '@/contexts/BottomInsetContext';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -20,7 +20,7 @@ interface LetterStripProps {
 /** The letters share the available height, and respond to a tap and to a drag along the strip. */
 export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripProps): ReactNode {
   const styles = useStyles(styleSheets);
-  const marginBottom = useBottomInset() + SPACING.sm;
+  const marginBottom = useBottomSafeArea() + SPACING.sm;
   const [height, setHeight] = useState(0);
   const letterHeight = height / letters.length;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, letterHeight * 0.75));

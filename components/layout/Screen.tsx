@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, type LayoutChangeEvent, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
@@ -34,6 +34,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const hasMiniPlayer = useStore(usePlaybackController(), (state) => state.track !== null);
   const bottomInset = footer || hasMiniPlayer ? 0 : insets.bottom;
+  const [overlayHeight, setOverlayHeight] = useState(0);
+
+  // The height never shrinks: a list at its end would move under the finger when a snackbar expires.
+  function reserveOverlayHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setOverlayHeight(Math.max(overlayHeight, layout.height + SPACING.md));
+  }
+
   return (
     <View style={styles.screen}>
       <KeyboardAvoidingView
@@ -45,8 +52,13 @@ export function Screen({
       >
         {header}
         <View style={[styles.content, !isFullWidth && CONTENT_COLUMN]}>
-          <BottomInsetContext value={bottomInset}>{children}</BottomInsetContext>
-          <View style={[styles.floating, { bottom: bottomInset + SPACING.md }]}>
+          <BottomInsetContext value={{ safeArea: bottomInset, overlay: overlayHeight }}>
+            {children}
+          </BottomInsetContext>
+          <View
+            onLayout={reserveOverlayHeight}
+            style={[styles.floating, { bottom: bottomInset + SPACING.md }]}
+          >
             {floating}
             <Snackbars />
           </View>
