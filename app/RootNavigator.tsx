@@ -13,6 +13,7 @@ import { FavoritesScreen } from './screens/FavoritesScreen';
 import { GlossaryEntryScreen } from './screens/GlossaryEntryScreen';
 import { GlossaryScreen } from './screens/GlossaryScreen';
 import { HomeScreen } from './screens/HomeScreen';
+import { NoteScreen } from './screens/NoteScreen';
 import { ReaderScreen } from './screens/ReaderScreen';
 import { SearchScreen } from './screens/SearchScreen';
 import { SectionScreen } from './screens/SectionScreen';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Section" component={SectionScreen} />
         <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="Favorites" component={FavoritesScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
         <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="GlossaryEntry" component={GlossaryEntryScreen} />

@@ -6,6 +6,7 @@ export type RouteParams = {
   Section: { sectionId: string };
   Reader: ReaderVisit;
   Favorites: undefined;
+  Note: { favoriteId: string };
   Search: undefined;
   Glossary: undefined;
   GlossaryEntry: { glossId: string };

@@ -1,3 +1,4 @@
+import type { BackupFiles } from '@/lib/backup/backup-files';
 import type { Billing } from '@/lib/billing/billing';
 import type { AudioFiles } from '@/lib/downloads/audio-files';
 import type { Connection } from '@/lib/network/connection';
@@ -5,6 +6,7 @@ import type { AudioPlayer } from '@/lib/playback/audio-player';
 import type { ReadonlyStore } from '@/lib/store/store';
 import { createDeviceAudioPlayer } from './audio/device-audio-player';
 import { createDeviceAudioFiles } from './files/device-audio-files';
+import { createDeviceBackupFiles } from './files/device-backup-files';
 import { createConnectionStore } from './network/connection-store';
 import { deviceSharing, type Sharing } from './sharing/sharing';
 import type { KeyValueStorage } from './storage/key-value-storage';
@@ -19,6 +21,7 @@ export interface Services {
   connection: ReadonlyStore<Connection>;
   audioPlayer: AudioPlayer;
   audioFiles: AudioFiles;
+  backupFiles: BackupFiles;
   /** Outside the system backup. */
   secureStorage: KeyValueStorage;
 }
@@ -31,6 +34,7 @@ export function createDeviceServices(billing: Billing, mediaUrl: string): Servic
     connection: createConnectionStore(),
     audioPlayer: createDeviceAudioPlayer(),
     audioFiles: createDeviceAudioFiles(),
+    backupFiles: createDeviceBackupFiles(),
     secureStorage: deviceSecureStorage,
   };
 }

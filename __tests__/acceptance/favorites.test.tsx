@@ -13,12 +13,12 @@ describe('7. a favorite poem that is swiped off', () => {
   });
 
   test('reappears when Undo is pressed within 5 s', async () => {
-    expect(queryButton(freePoem.title)).toBeNull();
+    expect(queryButton(freePoem.name)).toBeNull();
     await advanceTimers(4900);
 
     await pressButton(t('favorites.undo'));
 
-    expect(getButton(freePoem.title)).toBeOnTheScreen();
+    expect(getButton(freePoem.name)).toBeOnTheScreen();
   });
 
   test('stays deleted after a restart without Undo', async () => {

@@ -10,6 +10,7 @@ import { RECORD_FORMATS } from '@/services/storage/record-formats';
 import { deviceSecureStorage } from '@/services/storage/secure-storage';
 import { createFakeAudioFiles } from './fake-audio-files';
 import { createFakeAudioPlayer } from './fake-audio-player';
+import { createFakeBackupFiles } from './fake-backup-files';
 import { secureItems } from './fake-secure-store';
 import { bookPackage } from './sample-content';
 import { createStoredEntries, type StoredData } from './stored-data';
@@ -50,6 +51,7 @@ export function createFakeServices() {
     connection: createValueStore<Connection>('wifi'),
     audioPlayer: createFakeAudioPlayer(),
     audioFiles: createFakeAudioFiles(),
+    backupFiles: createFakeBackupFiles(),
     secureStorage: deviceSecureStorage,
     sharing: {
       shareText: jest.fn().mockResolvedValue(null),

@@ -96,7 +96,7 @@ export async function selectRange(anchorIndex: number, otherIndex = anchorIndex)
 
 /** The gesture itself needs real layout, and is covered in e2e/. */
 export function swipeFavorite(poem: Poem) {
-  return dispatchEvent(getButton(poem.title), 'swipeableWillOpen');
+  return dispatchEvent(getButton(poem.name), 'swipeableWillOpen');
 }
 
 export function queryUnlockTitle() {

@@ -1,44 +1,55 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
-import { FavoriteList } from '@/components/favorites/FavoriteList';
+import { BackupMenu } from '@/components/favorites/BackupMenu';
+import { BackupReport } from '@/components/favorites/BackupReport';
+import { FavoriteMenu } from '@/components/favorites/FavoriteMenu';
+import { FilterableFavorites } from '@/components/favorites/FilterableFavorites';
 import { NoFavorites } from '@/components/favorites/NoFavorites';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/ui/Header';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Toolbar } from '@/components/ui/Toolbar';
+import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
-import {
-  type FavoriteFilter,
-  listNewestFirst,
-  reconcileFavorites,
-} from '@/lib/favorites/favorite-list';
+import { useBackup } from '@/hooks/use-backup';
+import { type ListedFavorite, listFavorites } from '@/lib/favorites/favorite-list';
 import { t } from '@/locales/i18n';
 
-const FILTERS: FavoriteFilter[] = ['all', 'poem', 'couplets'];
-
 export function FavoritesScreen(): ReactNode {
-  const favorites = reconcileFavorites(useBook(), useStore(useFavoritesController().favorites));
-  const [filter, setFilter] = useState<FavoriteFilter>('all');
-  const listedFavorites = listNewestFirst(favorites, filter);
-  const hasFavorites = favorites.length > 0;
-  const subtitle = hasFavorites ? t('favorites.total', { total: favorites.length }) : undefined;
+  const items = listFavorites(useBook(), useStore(useFavoritesController().favorites));
+  const [menuItem, setMenuItem] = useState<ListedFavorite | null>(null);
+  const [isBackupMenuOpen, setIsBackupMenuOpen] = useState(false);
+  const { outcome, exportBackup, importBackup, clearOutcome } = useBackup();
+  const hasFavorites = items.length > 0;
+  const subtitle = hasFavorites ? t('favorites.total', { total: items.length }) : undefined;
   return (
-    <Screen header={<Header title={t('favorites.title')} subtitle={subtitle} />}>
-      {hasFavorites && (
-        <Toolbar>
-          <SegmentedControl
-            options={FILTERS}
-            selectedOption={filter}
-            getLabel={(option) => t(`favorites.filter.${option}`)}
-            onSelect={setFilter}
+    <Screen
+      header={
+        <Header title={t('favorites.title')} subtitle={subtitle}>
+          <IconButton
+            icon="ellipsis-vertical"
+            size={20}
+            label={t('favorites.backup.menu')}
+            onPress={() => setIsBackupMenuOpen(true)}
           />
-        </Toolbar>
-      )}
-      {listedFavorites.length > 0 ? (
-        <FavoriteList key={filter} favorites={listedFavorites} />
+        </Header>
+      }
+      sheet={
+        isBackupMenuOpen ? (
+          <BackupMenu
+            onExport={exportBackup}
+            onImport={importBackup}
+            onClose={() => setIsBackupMenuOpen(false)}
+          />
+        ) : (
+          menuItem && <FavoriteMenu item={menuItem} onClose={() => setMenuItem(null)} />
+        )
+      }
+    >
+      {outcome && <BackupReport outcome={outcome} onDismiss={clearOutcome} />}
+      {hasFavorites ? (
+        <FilterableFavorites items={items} onOpenMenu={setMenuItem} />
       ) : (
-        <NoFavorites filter={hasFavorites ? filter : 'all'} />
+        <NoFavorites kind="all" />
       )}
     </Screen>
   );

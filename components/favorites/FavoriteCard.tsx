@@ -2,34 +2,57 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CoupletQuote } from '@/components/book/CoupletQuote';
+import { Highlights } from '@/components/book/Highlights';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Control } from '@/components/ui/Control';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
 import { formatCoupletId } from '@/lib/book/book';
-import { formatPoemLocation, formatRange } from '@/lib/book/book-labels';
-import { type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
-import { getRangeLength } from '@/lib/reading/couplet-range';
+import type { FavoriteMatch } from '@/lib/favorites/favorite-filter';
+import type { ListedFavorite } from '@/lib/favorites/favorite-list';
+import { hasNote } from '@/lib/favorites/note';
+import { createRange } from '@/lib/reading/couplet-range';
+import { getSecondOffset } from '@/lib/reading/text-segments';
+import { findCoupletHighlights, findTextHighlights } from '@/lib/search/highlight';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
-import { SPACING } from '@/theme/tokens';
+import { SIZE, SPACING } from '@/theme/tokens';
+import { formatFavoriteLocation, formatFavoriteName } from './favorite-labels';
+import { NotePreview } from './NotePreview';
 
-export function FavoriteCard({ favorite }: { favorite: Favorite }): ReactNode {
+interface FavoriteCardProps extends FavoriteMatch {
+  query: string;
+  onOpenMenu(item: ListedFavorite): void;
+}
+
+export function FavoriteCard({
+  item,
+  coupletIndex,
+  query,
+  onOpenMenu,
+}: FavoriteCardProps): ReactNode {
   const navigation = useNavigation();
   const book = useBook();
   const { removeFavorite } = useFavoritesController();
-  const { poemId, range } = getFavoriteTarget(favorite);
-  const poem = book.getPoem(poemId);
-  const couplet = book.getCouplet(formatCoupletId(poemId, range?.fromIndex ?? 0));
+  const { favorite, poem, range } = item;
+  const { note = '' } = favorite;
+  const couplet = book.getCouplet(formatCoupletId(poem.id, coupletIndex ?? range?.fromIndex ?? 0));
+  const highlights = findCoupletHighlights(couplet, query);
+  const nameHighlights = findTextHighlights(poem.name, query);
   const { first, second } = useVisibleCouplet(couplet);
   const isLocked = second === null;
-  const location = formatPoemLocation(book, poem);
-  const kind = range ? formatRange(range) : t('favorites.poemBadge');
-  const otherCoupletCount = range ? getRangeLength(range) - 1 : 0;
+  const isMatchHidden = isLocked && (highlights[0]?.start ?? 0) >= getSecondOffset(couplet);
+  const name = formatFavoriteName(item);
+
+  function openReader(): void {
+    const matchedRange = coupletIndex === undefined ? null : createRange(coupletIndex);
+    navigation.navigate('Reader', { poemId: poem.id, lookup: { range: range ?? matchedRange } });
+  }
 
   return (
     // The key resets the swipe state when the list recycles this row for another favorite.
@@ -37,45 +60,66 @@ export function FavoriteCard({ favorite }: { favorite: Favorite }): ReactNode {
       <Card>
         <Control
           label={joinLabels(
-            poem.title,
-            kind,
-            location,
+            name,
+            book.getSection(poem.sectionId).label,
             first,
             second,
+            isMatchHidden && t('book.inSecondHemistich'),
             isLocked && t('common.locked'),
+            hasNote(favorite) && joinLabels(t('favorites.note.title'), note),
           )}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => removeFavorite(favorite.id)}
-          onPress={() => navigation.navigate('Reader', { poemId, lookup: { range } })}
+          onPress={openReader}
           style={styles.content}
         >
-          <View style={styles.titleRow}>
-            <View style={styles.titles}>
-              <AppText variant="bodyStrong">{poem.title}</AppText>
-              <AppText variant="caption" color="textSubtle">
-                {joinLabels(location, isLocked && range && kind)}
-              </AppText>
-            </View>
-            {isLocked ? (
-              <Badge icon="lock-closed" label={t('common.fullVersion')} />
-            ) : (
-              <Badge label={kind} />
-            )}
-          </View>
-          <CoupletQuote couplet={couplet} hasBorder />
-          {otherCoupletCount > 0 && (
-            <AppText variant="caption" color="textSubtle">
-              {t('favorites.moreCouplets', { total: otherCoupletCount })}
+          {range === null && (
+            <AppText variant="bodyStrong">
+              <Highlights text={poem.name} spans={nameHighlights} />
             </AppText>
           )}
+          <CoupletQuote couplet={couplet} highlights={highlights} />
+          {isMatchHidden && (
+            <AppText variant="captionStrong" color="accentText">
+              {t('book.inSecondHemistich')}
+            </AppText>
+          )}
+          {hasNote(favorite) && <NotePreview note={note} query={query} />}
+          <View style={styles.footer}>
+            {isLocked && <Icon name="lock-closed" size={14} color="accentText" />}
+            <AppText variant="caption" color="textSubtle" style={styles.location}>
+              <Highlights
+                text={formatFavoriteLocation(book, item)}
+                spans={range ? nameHighlights : []}
+              />
+            </AppText>
+          </View>
         </Control>
+        <View style={styles.menuButton}>
+          <IconButton
+            icon="ellipsis-horizontal"
+            size={20}
+            color="textMuted"
+            label={t('favorites.menu', { name })}
+            onPress={() => onOpenMenu(item)}
+          />
+        </View>
       </Card>
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1 },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: SIZE.touchTarget,
+    paddingVertical: SPACING.sm,
+    paddingEnd: SPACING.xxxl,
+  },
+  location: { flex: 1 },
+  // A sibling of the card's control, because a screen reader cannot reach a nested one.
+  menuButton: { position: 'absolute', bottom: 0, end: SPACING.xs },
 });

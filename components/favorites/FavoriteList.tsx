@@ -1,33 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { List } from '@/components/ui/List';
-import type { Favorite } from '@/lib/favorites/favorite';
-import { t } from '@/locales/i18n';
+import { useScrollReset } from '@/hooks/use-scroll-reset';
+import type { FavoriteMatch, FilterResult } from '@/lib/favorites/favorite-filter';
+import type { ListedFavorite } from '@/lib/favorites/favorite-list';
 import { SPACING } from '@/theme/tokens';
 import { FavoriteCard } from './FavoriteCard';
 
-export function FavoriteList({ favorites }: { favorites: Favorite[] }): ReactNode {
+interface FavoriteListProps extends FilterResult {
+  onOpenMenu(item: ListedFavorite): void;
+}
+
+export function FavoriteList({ matches, appliedQuery, onOpenMenu }: FavoriteListProps): ReactNode {
+  const listRef = useScrollReset<FavoriteMatch>(appliedQuery);
   return (
     <List
+      ref={listRef}
       hasMargins
-      data={favorites}
-      keyExtractor={(favorite) => favorite.id}
-      renderItem={({ item: favorite }) => (
+      data={matches}
+      keyExtractor={({ item }) => item.favorite.id}
+      renderItem={({ item: match }) => (
         <View style={styles.row}>
-          <FavoriteCard favorite={favorite} />
+          <FavoriteCard {...match} query={appliedQuery} onOpenMenu={onOpenMenu} />
         </View>
       )}
-      ListFooterComponent={
-        <AppText variant="caption" color="textSubtle" isCentered style={styles.hint}>
-          {t('favorites.swipeHint')}
-        </AppText>
-      }
     />
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.md },
-  hint: { paddingVertical: SPACING.sm },
 });

@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useBook } from '@/contexts/BookContext';
 import { useResumePosition } from '@/hooks/use-access';
-import type { FavoriteFilter } from '@/lib/favorites/favorite-list';
+import type { KindFilter } from '@/lib/favorites/favorite-filter';
 import { t } from '@/locales/i18n';
 
-export function NoFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
+export function NoFavorites({ kind }: { kind: KindFilter }): ReactNode {
   const navigation = useNavigation();
   const position = useResumePosition();
   const [firstPoem] = useBook().poems;
@@ -17,8 +17,8 @@ export function NoFavorites({ filter }: { filter: FavoriteFilter }): ReactNode {
     <ScrollPage>
       <EmptyState
         icon="star-outline"
-        title={t(`favorites.emptyTitle.${filter}`)}
-        message={t(`favorites.emptyMessage.${filter}`)}
+        title={t(`favorites.emptyTitle.${kind}`)}
+        message={t(`favorites.emptyMessage.${kind}`)}
       >
         {poemId !== undefined && (
           <Button

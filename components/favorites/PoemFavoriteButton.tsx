@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { useFavoritesController, useIsFavorite } from '@/contexts/FavoritesContext';
+import { useFavorite, useFavoritesController } from '@/contexts/FavoritesContext';
 import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
@@ -13,8 +13,7 @@ interface PoemFavoriteButtonProps {
 
 export function PoemFavoriteButton({ poem, outlineColor }: PoemFavoriteButtonProps): ReactNode {
   const { toggleFavorite } = useFavoritesController();
-  const target = { poemId: poem.id, range: null };
-  const isFavorite = useIsFavorite(target);
+  const isFavorite = useFavorite(poem, null) !== undefined;
   const labelKey = isFavorite ? 'favorites.removePoem' : 'favorites.addPoem';
   return (
     <IconButton
@@ -22,7 +21,7 @@ export function PoemFavoriteButton({ poem, outlineColor }: PoemFavoriteButtonPro
       color={isFavorite ? 'accentIcon' : outlineColor}
       label={t(labelKey, { poem: formatPoemName(poem) })}
       aria-selected={isFavorite}
-      onPress={() => toggleFavorite(target)}
+      onPress={() => toggleFavorite({ poemId: poem.id, range: null })}
     />
   );
 }

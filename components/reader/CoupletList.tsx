@@ -32,7 +32,7 @@ export function CoupletList({
   const book = useBook();
   const layout = useCoupletLayout();
   const favorites = useStore(useFavoritesController().favorites);
-  const favoriteRanges = listFavoriteRanges(favorites, poem.id);
+  const favoriteRanges = listFavoriteRanges(favorites, poem);
   const isSelecting = selection.range !== null;
 
   // During a selection, a tap anywhere on a couplet sets the range.

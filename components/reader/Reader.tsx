@@ -45,7 +45,12 @@ export function Reader({ poem, initialIndex, initialRange }: ReaderProps): React
     <Screen
       header={
         range ? (
-          <SelectionHeader range={range} onCancel={clearSelection} />
+          <SelectionHeader
+            poem={poem}
+            range={range}
+            onSelectRange={selection.selectRange}
+            onCancel={clearSelection}
+          />
         ) : (
           <ReaderHeader poem={poem} onOpenAppearance={() => setIsAppearanceOpen(true)} />
         )

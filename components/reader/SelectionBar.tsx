@@ -1,20 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BottomBar } from '@/components/ui/BottomBar';
+import { Circle } from '@/components/ui/Circle';
 import { Control } from '@/components/ui/Control';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
-import { useFavoritesController, useIsFavorite } from '@/contexts/FavoritesContext';
+import { useFavorite, useFavoritesController } from '@/contexts/FavoritesContext';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
 import { findCueStartMs } from '@/lib/playback/cues';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { SIZE, SPACING } from '@/theme/tokens';
+
+/** The largest system font scale at which the captions of six actions fit 320 dp. */
+const CAPTION_FONT_SCALE = 1.2;
 
 interface SelectionBarProps {
   poem: Poem;
@@ -27,17 +31,22 @@ interface SelectionBarProps {
 interface SelectionAction {
   icon: IconName;
   label: string;
+  /** The one word that is displayed, when `label` has several. */
+  caption?: string;
   isPrimary?: boolean;
   onPress(): void;
 }
 
 export function SelectionBar({ poem, range, onPlay, onDone }: SelectionBarProps): ReactNode {
-  const styles = useStyles(styleSheets);
-  const actions = useSelectionActions(poem, range, onPlay);
+  const actions = [
+    ...useFavoriteActions(poem, range),
+    ...useSharingActions(poem, range),
+    ...usePlaybackActions(poem, range, onPlay),
+  ];
   return (
     <BottomBar>
       <View style={styles.row}>
-        {actions.map(({ icon, label, isPrimary, onPress }) => (
+        {actions.map(({ icon, label, caption, isPrimary, onPress }) => (
           <Control
             key={label}
             label={label}
@@ -45,17 +54,19 @@ export function SelectionBar({ poem, range, onPlay, onDone }: SelectionBarProps)
               onPress();
               onDone();
             }}
-            style={[styles.action, isPrimary && styles.primaryAction]}
+            style={styles.action}
           >
-            <Icon name={icon} size={22} color={isPrimary ? 'onAccent' : 'text'} />
+            <Circle size={40} color={isPrimary ? 'accent' : 'surfaceMuted'}>
+              <Icon name={icon} size={20} color={isPrimary ? 'onAccent' : 'text'} />
+            </Circle>
             <AppText
               variant="captionStrong"
-              color={isPrimary ? 'onAccent' : 'text'}
               isCentered
               isCompact
-              numberOfLines={2}
+              maxFontScale={CAPTION_FONT_SCALE}
+              style={styles.caption}
             >
-              {label}
+              {caption ?? label}
             </AppText>
           </Control>
         ))}
@@ -64,53 +75,58 @@ export function SelectionBar({ poem, range, onPlay, onDone }: SelectionBarProps)
   );
 }
 
-function useSelectionActions(
+function useFavoriteActions(poem: Poem, range: CoupletRange): SelectionAction[] {
+  const navigation = useNavigation();
+  const { toggleFavorite } = useFavoritesController();
+  const favorite = useFavorite(poem, range);
+  const toggleAction = {
+    isPrimary: true,
+    onPress: () => toggleFavorite({ poemId: poem.id, range }),
+  };
+  if (!favorite) return [{ ...toggleAction, icon: 'star-outline', label: t('favorites.add') }];
+  return [
+    { ...toggleAction, icon: 'star', label: t('favorites.remove'), caption: t('common.delete') },
+    {
+      icon: 'create-outline',
+      label: t('favorites.note.title'),
+      onPress: () => navigation.navigate('Note', { favoriteId: favorite.id }),
+    },
+  ];
+}
+
+function useSharingActions(poem: Poem, range: CoupletRange): SelectionAction[] {
+  const { copyText, shareText } = useTextActions();
+  const text = formatShareText(useBook(), poem, range);
+  return [
+    { icon: 'copy-outline', label: t('selection.copy'), onPress: () => copyText(text) },
+    { icon: 'share-social-outline', label: t('selection.share'), onPress: () => shareText(text) },
+  ];
+}
+
+function usePlaybackActions(
   poem: Poem,
   range: CoupletRange,
   onPlay: () => void,
 ): SelectionAction[] {
-  const book = useBook();
   const playback = usePlaybackController();
-  const { toggleFavorite } = useFavoritesController();
-  const { copyText, shareText } = useTextActions();
-  const target = { poemId: poem.id, range };
-  const isFavorite = useIsFavorite(target);
-  const text = formatShareText(book, poem, range);
-  const actions: SelectionAction[] = [
-    {
-      icon: isFavorite ? 'star' : 'star-outline',
-      label: isFavorite ? t('favorites.remove') : t('favorites.add'),
-      isPrimary: true,
-      onPress: () => toggleFavorite(target),
-    },
-    { icon: 'copy-outline', label: t('selection.copy'), onPress: () => copyText(text) },
-    { icon: 'share-social-outline', label: t('selection.share'), onPress: () => shareText(text) },
-  ];
-  const track = book.findTrack(poem.audioId);
+  const track = useBook().findTrack(poem.audioId);
   const startMs = track ? findCueStartMs(track.cues, range.fromIndex) : null;
-  if (track && startMs !== null) {
-    actions.push({
+  if (!track || startMs === null) return [];
+  return [
+    {
       icon: 'play-outline',
       label: t('selection.play'),
+      caption: t('selection.playCaption'),
       onPress: () => {
         playback.play(track, startMs);
         onPlay();
       },
-    });
-  }
-  return actions;
+    },
+  ];
 }
 
-const styleSheets = createStyleSheets((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
-  action: {
-    flex: 1,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surfaceMuted,
-  },
-  primaryAction: { backgroundColor: colors.accent },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.sm, paddingTop: SPACING.md },
+  action: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  caption: { minWidth: SIZE.touchTarget },
+});

@@ -1,27 +1,55 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BadgeButton } from '@/components/ui/BadgeButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackHandler } from '@/hooks/use-back-handler';
 import { formatRange } from '@/lib/book/book-labels';
+import type { Poem } from '@/lib/book/book-package';
+import { findEnclosingRange, listFavoriteRanges } from '@/lib/favorites/favorite-list';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
+import { joinLabels } from '@/locales/labels';
 
 interface SelectionHeaderProps {
+  poem: Poem;
   range: CoupletRange;
+  /** Called with the saved range that the selection lies inside. */
+  onSelectRange(range: CoupletRange): void;
   onCancel(): void;
 }
 
-export function SelectionHeader({ range, onCancel }: SelectionHeaderProps): ReactNode {
+export function SelectionHeader({
+  poem,
+  range,
+  onSelectRange,
+  onCancel,
+}: SelectionHeaderProps): ReactNode {
   const title = formatRange(range);
+  const favorites = useStore(useFavoritesController().favorites);
+  const enclosingRange = findEnclosingRange(listFavoriteRanges(favorites, poem), range);
+  const enclosureMessage = enclosingRange && t('selection.insideFavorite');
   useBackHandler(onCancel);
-  useAnnouncement(title);
+  useAnnouncement(joinLabels(title, enclosureMessage));
 
   return (
     <Header
       title={title}
-      subtitle={t('selection.hint')}
+      subtitle={enclosureMessage ?? t('selection.hint')}
       leading={<IconButton icon="close" label={t('selection.cancel')} onPress={onCancel} />}
-    />
+    >
+      {enclosingRange && (
+        <BadgeButton
+          icon="star"
+          label={t('selection.selectFavorite', {
+            from: enclosingRange.fromIndex + 1,
+            to: enclosingRange.toIndex + 1,
+          })}
+          onPress={() => onSelectRange(enclosingRange)}
+        />
+      )}
+    </Header>
   );
 }

@@ -7,7 +7,7 @@ import { AccessibilityInfo, Appearance, BackHandler, I18nManager, Platform } fro
 
 const STYLE_RULES = `
   * { user-select: none; text-underline-offset: 0.45em; }
-  input { user-select: text; outline: none; }
+  input, textarea { user-select: text; outline: none; }
   div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
 `;
 

@@ -6,6 +6,7 @@ import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
 import type { BookPackage } from '@/lib/book/book-package';
 import { createDeviceServices } from '@/services/services';
 import { createBrowserAudioFiles } from './browser-audio-files';
+import { browserBackupFiles } from './browser-backup-files';
 import { browserSecureStorage } from './browser-secure-storage';
 
 /** react-native-web resolves start and end styles from the nearest `dir` prop. */
@@ -17,6 +18,7 @@ export async function createPreviewApp(book: BookPackage, mediaPort: string): Pr
   const browserServices = {
     ...deviceServices,
     audioFiles: await createBrowserAudioFiles(),
+    backupFiles: browserBackupFiles,
     secureStorage: browserSecureStorage,
     sharing: { ...deviceServices.sharing, shareText: async (text: string) => alert(text) },
   };

@@ -1,7 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
+import { createLabelPattern } from '@/__tests__/support/label-pattern';
 import { createRangeFavorite } from '@/__tests__/support/stored-data';
-import { getButton, launchApp } from '@/e2e/support/app';
+import { getButton, getText, launchApp } from '@/e2e/support/app';
 import { freePoem } from '@/e2e/support/book';
+import { getNoteField, openFavoriteMenu, openFavorites } from '@/e2e/support/favorites';
 import { swipeElement } from '@/e2e/support/gestures';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
@@ -11,19 +13,20 @@ import { joinLabels } from '@/locales/labels';
 const favorites = Array.from({ length: 2000 }, (_, index) => ({
   ...createRangeFavorite(freePoem, index % 30),
   id: String(index),
+  createdAt: new Date(index * 1000).toISOString(),
 }));
 
 function getCards(page: Page) {
-  return page.getByRole('button', { name: freePoem.title });
+  return page.getByRole('button', { name: createLabelPattern(freePoem.name) });
 }
 
 function getCard(page: Page, coupletIndex: number) {
-  return getButton(page, joinLabels(freePoem.title, formatCoupletNumber(coupletIndex)));
+  return getButton(page, joinLabels(freePoem.name, formatCoupletNumber(coupletIndex)));
 }
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page, { storedData: { favorites } });
-  await getButton(page, t('favorites.title')).tap();
+  await openFavorites(page);
   await expect(getCards(page).first()).toBeVisible();
 });
 
@@ -58,4 +61,18 @@ test('no recycled row appears swiped open', async ({ page }) => {
     cards.map((card) => card.getBoundingClientRect().x),
   );
   expect(new Set(offsets).size).toBe(1);
+});
+
+test('a note is stored as it is typed, at the caret', async ({ page }) => {
+  await openFavoriteMenu(page, freePoem);
+  await getButton(page, t('favorites.note.add')).tap();
+  await expect(getNoteField(page)).toBeFocused();
+
+  await page.keyboard.type('انشا');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('برای ');
+  await page.reload();
+  await openFavorites(page);
+
+  await expect(getText(page, 'برای انشا')).toBeVisible();
 });

@@ -19,8 +19,8 @@ import { joinLabels } from '@/locales/labels';
 test('a reader looks up a word, saves, deletes, undoes and resumes after a restart', async ({
   page,
 }) => {
-  const rangeCard = getButton(page, joinLabels(freePoem.title, formatRange(createRange(2, 4))));
-  const poemCard = getButton(page, joinLabels(freePoem.title, t('favorites.poemBadge')));
+  const rangeCard = getButton(page, joinLabels(freePoem.name, formatRange(createRange(2, 4))));
+  const poemCard = getButton(page, joinLabels(freePoem.name, t('favorites.wholePoem')));
   await launchApp(page);
   await openPoem(page, freePoem);
 

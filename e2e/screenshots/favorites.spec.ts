@@ -1,48 +1,115 @@
 import type { Page } from '@playwright/test';
+import backupV1 from '@/__tests__/lib/backup/backup-v1.json';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
-import { getButton } from '@/e2e/support/app';
-import { book, freePoem, lockedPoem } from '@/e2e/support/book';
-import { startTouch, swipeElement } from '@/e2e/support/gestures';
+import { getButton, getCoupletRow, openPoem } from '@/e2e/support/app';
+import { book, freePoem, getCouplet, lockedPoem } from '@/e2e/support/book';
+import {
+  getNoteField,
+  importBackup,
+  openBackupMenu,
+  openFavoriteMenu,
+  openFavorites,
+} from '@/e2e/support/favorites';
+import { longPressElement, startTouch, swipeElement } from '@/e2e/support/gestures';
+import type { Favorite } from '@/lib/favorites/favorite';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
-const storedData = {
-  favorites: [
-    createRangeFavorite(book.poems[1], 1),
-    createRangeFavorite(book.poems[0], 0),
-    createRangeFavorite(lockedPoem, 1),
-    createPoemFavorite(book.poems[1]),
-    createRangeFavorite(freePoem, 4, 6),
-  ],
-};
+const KEYBOARD_HEIGHT = 260;
 
-const openFavorites = (page: Page) => getButton(page, t('favorites.title')).tap();
+/** Newest first. */
+const defaultFavorites = [
+  { ...createRangeFavorite(freePoem, 4, 6), note: 'برای انشای «کار و کوشش»' },
+  { ...createPoemFavorite(book.poems[1]), note: 'امتحان ادبیات؛ تا بیت ۱۰ حفظ شود' },
+  createRangeFavorite(lockedPoem, 1),
+  createRangeFavorite(book.poems[0], 0),
+  {
+    ...createRangeFavorite(book.poems[1], 1),
+    note: `${'پدربزرگ این بیت را سر سفره می‌خواند.\n'.repeat(8)}در امتحان پارسال هم آمده بود.`,
+  },
+].map((favorite, index) => ({ ...favorite, createdAt: `2027-01-0${9 - index}T00:00:00.000Z` }));
 
-captureScene('favorites', { storedData }, openFavorites);
-captureScene('favorites-empty', {}, openFavorites);
+function captureFavorites(
+  name: string,
+  prepareState?: (page: Page) => Promise<unknown>,
+  favorites: Favorite[] = defaultFavorites,
+) {
+  captureScene(name, { storedData: { favorites } }, async (page) => {
+    await openFavorites(page);
+    await prepareState?.(page);
+  });
+}
 
-captureScene('favorites-swipe', { storedData }, async (page) => {
-  await openFavorites(page);
-  const touch = await startTouch(getButton(page, freePoem.title));
+async function openNote(page: Page) {
+  await openFavoriteMenu(page, freePoem);
+  await getButton(page, t('favorites.note.edit')).tap();
+}
+
+captureFavorites('favorites');
+captureFavorites('favorites-empty', undefined, []);
+captureFavorites('favorites-menu', (page) => openFavoriteMenu(page, freePoem));
+captureFavorites('favorites-menu-locked', (page) => openFavoriteMenu(page, lockedPoem));
+captureFavorites('favorites-backup-menu', openBackupMenu);
+
+captureFavorites('favorites-swipe', async (page) => {
+  const touch = await startTouch(getButton(page, freePoem.name));
   await touch.moveBy(110, 0);
 });
 
-captureScene('favorites-undo', { storedData }, async (page) => {
-  await openFavorites(page);
-  await swipeElement(getButton(page, freePoem.title), 150);
+captureFavorites('favorites-undo', async (page) => {
+  await swipeElement(getButton(page, freePoem.name), 150);
   await getButton(page, t('favorites.undo')).waitFor();
 });
 
-for (const [filter, favorite] of [
+for (const [kind, otherFavorite] of [
   ['poem', createRangeFavorite(freePoem, 0)],
   ['couplets', createPoemFavorite(freePoem)],
 ] as const) {
-  captureScene(
-    `favorites-empty-${filter}`,
-    { storedData: { favorites: [favorite] } },
-    async (page) => {
-      await openFavorites(page);
-      await getButton(page, t(`favorites.filter.${filter}`)).tap();
-    },
+  captureFavorites(
+    `favorites-empty-${kind}`,
+    (page) => getButton(page, t(`favorites.kind.${kind}`)).tap(),
+    [otherFavorite],
   );
 }
+
+for (const [name, query] of [
+  ['verse', getCouplet(freePoem, 5).second.split(' ').slice(0, 2).join(' ')],
+  ['name', book.poems[1].name],
+  ['note', 'امتحان'],
+  ['locked', getCouplet(lockedPoem, 1).second],
+  ['no-match', 'رایانه'],
+]) {
+  captureFavorites(`favorites-filter-${name}`, (page) => page.getByRole('searchbox').fill(query));
+}
+
+captureFavorites('favorites-imported', (page) => importBackup(page, JSON.stringify(backupV1)));
+captureFavorites('favorites-import-failed', (page) => importBackup(page, '{}'), []);
+
+captureFavorites('note', openNote);
+
+captureFavorites('note-empty', async (page) => {
+  await openNote(page);
+  await getNoteField(page).clear();
+});
+
+captureFavorites('note-limit-above-keyboard', async (page) => {
+  await openNote(page);
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+  await getNoteField(page).fill('یادداشت من'.padEnd(500, ' دربارهٔ این بیت'));
+  await page.keyboard.type('.');
+});
+
+const selectionOptions = { storedData: { favorites: [createRangeFavorite(freePoem, 0, 2)] } };
+
+async function selectInsideFavorite(page: Page) {
+  await openPoem(page, freePoem);
+  await longPressElement(getCoupletRow(page, 0));
+}
+
+captureScene('selection-inside-favorite', selectionOptions, selectInsideFavorite);
+
+captureScene('selection-favorite', selectionOptions, async (page) => {
+  await selectInsideFavorite(page);
+  await getButton(page, t('selection.selectFavorite', { from: 1, to: 3 })).tap();
+});

@@ -1,66 +1,61 @@
-/** The list is ordered oldest first, so adding a favorite never changes another one's index. */
+import type { Book } from '@/lib/book/book';
+import type { Poem } from '@/lib/book/book-package';
+import {
+  type CoupletRange,
+  createRange,
+  getRangeLength,
+  isInRange,
+} from '@/lib/reading/couplet-range';
+import { type Favorite, getDisplayedRange } from './favorite';
 
-import { type Book, clampCoupletIndex } from '@/lib/book/book';
-import { type CoupletRange, getRangeLength, isInRange } from '@/lib/reading/couplet-range';
-import { type Favorite, getFavoriteTarget, hasTarget } from './favorite';
-
-export interface Removal {
+/** A stored favorite as the current package displays it. */
+export interface ListedFavorite {
   favorite: Favorite;
-  /** The favorite's index in the list when it was removed. */
-  index: number;
-  removedAt: string;
+  poem: Poem;
+  /** Clamped to `poem`. Null for a whole poem. */
+  range: CoupletRange | null;
 }
 
-export type FavoriteFilter = 'all' | Favorite['kind'];
-
-/**
- * Reverts `removals`, latest first. A target that was saved again since its removal is replaced by
- * the original record, so it keeps its id, date and index and is not duplicated.
- */
-export function restoreFavorites(favorites: Favorite[], removals: Removal[]): Favorite[] {
-  let restoredFavorites = favorites;
-  for (const { favorite, index, removedAt } of [...removals].reverse()) {
-    const target = getFavoriteTarget(favorite);
-    restoredFavorites = restoredFavorites.filter(
-      (other) => other.createdAt < removedAt || !hasTarget(other, target),
-    );
-    restoredFavorites.splice(index, 0, favorite);
-  }
-  return restoredFavorites;
-}
-
-/** Counts a target once, however often it was saved and removed again. */
-export function countRemovedFavorites(removals: Removal[]): number {
-  return restoreFavorites([], removals).length;
-}
-
-/** Keeps each favorite whose poem is in the package, and clamps ranges to the poem's length. */
-export function reconcileFavorites(book: Book, favorites: Favorite[]): Favorite[] {
-  return favorites.flatMap((favorite): Favorite[] => {
+/** Returns the favorites whose poem is in `book`, newest first. The stored order has no effect. */
+export function listFavorites(book: Book, favorites: Favorite[]): ListedFavorite[] {
+  return [...favorites].sort(compareNewestFirst).flatMap((favorite) => {
     const poem = book.findPoem(favorite.poemId);
-    if (!poem) return [];
-    if (favorite.kind === 'poem') return [favorite];
-    const fromIndex = clampCoupletIndex(poem, favorite.fromIndex);
-    const toIndex = clampCoupletIndex(poem, favorite.toIndex);
-    return [{ ...favorite, fromIndex, toIndex }];
+    return poem ? { favorite, poem, range: getDisplayedRange(favorite, poem) } : [];
   });
 }
 
-export function listNewestFirst(favorites: Favorite[], filter: FavoriteFilter): Favorite[] {
-  return favorites.filter(({ kind }) => filter === 'all' || kind === filter).reverse();
-}
-
-export function listFavoriteRanges(favorites: Favorite[], poemId: string): CoupletRange[] {
+/** Returns the saved ranges of `poem`, clamped to its length. */
+export function listFavoriteRanges(favorites: Favorite[], poem: Poem): CoupletRange[] {
   return favorites
-    .filter((favorite) => favorite.poemId === poemId)
-    .flatMap((favorite) => getFavoriteTarget(favorite).range ?? []);
+    .filter((favorite) => favorite.poemId === poem.id)
+    .flatMap((favorite) => getDisplayedRange(favorite, poem) ?? []);
 }
 
-/** Prefers the shortest range, because a longer one is reachable from its other couplets. */
 export function findFavoriteRange(
   ranges: CoupletRange[],
   coupletIndex: number,
 ): CoupletRange | null {
-  const candidates = ranges.filter((range) => isInRange(range, coupletIndex));
+  return findShortestRange(ranges, createRange(coupletIndex));
+}
+
+/** Returns the saved range that `selection` lies inside, or null if `selection` is itself saved. */
+export function findEnclosingRange(
+  ranges: CoupletRange[],
+  selection: CoupletRange,
+): CoupletRange | null {
+  const range = findShortestRange(ranges, selection);
+  return range && getRangeLength(range) > getRangeLength(selection) ? range : null;
+}
+
+/** Prefers the shortest range around `innerRange`: a longer one is reachable from its other couplets. */
+function findShortestRange(ranges: CoupletRange[], innerRange: CoupletRange): CoupletRange | null {
+  const candidates = ranges.filter(
+    (range) => isInRange(range, innerRange.fromIndex) && isInRange(range, innerRange.toIndex),
+  );
   return candidates.sort((left, right) => getRangeLength(left) - getRangeLength(right))[0] ?? null;
+}
+
+function compareNewestFirst(left: Favorite, right: Favorite): number {
+  if (left.createdAt !== right.createdAt) return left.createdAt < right.createdAt ? 1 : -1;
+  return left.id < right.id ? 1 : -1;
 }

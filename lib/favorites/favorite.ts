@@ -1,7 +1,15 @@
 import { z } from 'zod';
+import { clampCoupletIndex } from '@/lib/book/book';
+import type { Poem } from '@/lib/book/book-package';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 
-const commonFields = { id: z.string().min(1), poemId: z.string(), createdAt: z.iso.datetime() };
+const commonFields = {
+  id: z.string().min(1),
+  poemId: z.string(),
+  createdAt: z.iso.datetime(),
+  /** Has no maximum length here, because an import can join several notes. */
+  note: z.string().optional(),
+};
 
 export const favoriteSchema = z.discriminatedUnion('kind', [
   z.object({ ...commonFields, kind: z.literal('poem'), fromIndex: z.null(), toIndex: z.null() }),
@@ -23,6 +31,12 @@ export interface FavoriteTarget {
   range: CoupletRange | null;
 }
 
+/** A favorite without its id, which is local to one phone. */
+export interface PortableFavorite extends FavoriteTarget {
+  createdAt: string;
+  note?: string;
+}
+
 export function createFavorite(target: FavoriteTarget, id: string, createdAt: string): Favorite {
   const { poemId, range } = target;
   if (range === null)
@@ -36,13 +50,30 @@ export function createFavorite(target: FavoriteTarget, id: string, createdAt: st
   return { id, poemId, createdAt, kind: 'couplets', fromIndex, toIndex };
 }
 
+/** Returns the stored target, whose range may exceed its poem in the current package. */
 export function getFavoriteTarget(favorite: Favorite): FavoriteTarget {
   const { kind, poemId, fromIndex, toIndex } = favorite;
   return { poemId, range: kind === 'couplets' ? { fromIndex, toIndex } : null };
 }
 
-export function hasTarget(favorite: Favorite, { poemId, range }: FavoriteTarget): boolean {
-  if (favorite.poemId !== poemId) return false;
-  if (range === null) return favorite.kind === 'poem';
-  return favorite.fromIndex === range.fromIndex && favorite.toIndex === range.toIndex;
+/** Two favorites have the same key exactly when their stored targets are equal. */
+export function getTargetKey({ poemId, fromIndex, toIndex }: Favorite): string {
+  return `${poemId}:${fromIndex}:${toIndex}`;
+}
+
+/** Returns the range clamped to `poem`, or null for a whole poem. The result is never stored. */
+export function getDisplayedRange(favorite: Favorite, poem: Poem): CoupletRange | null {
+  if (favorite.kind === 'poem') return null;
+  return {
+    fromIndex: clampCoupletIndex(poem, favorite.fromIndex),
+    toIndex: clampCoupletIndex(poem, favorite.toIndex),
+  };
+}
+
+export function isDisplayedAs(favorite: Favorite, poem: Poem, range: CoupletRange | null): boolean {
+  if (favorite.poemId !== poem.id) return false;
+  const displayedRange = getDisplayedRange(favorite, poem);
+  return (
+    displayedRange?.fromIndex === range?.fromIndex && displayedRange?.toIndex === range?.toIndex
+  );
 }

@@ -1,50 +1,126 @@
+import type { Book } from '@/lib/book/book';
 import { createExpiringStore, type ExpiringValue } from '@/lib/store/expiring-store';
+import { fitsStorageLimit } from '@/lib/store/storage-limit';
 import type { ReadonlyStore, ValueStore } from '@/lib/store/store';
-import { createFavorite, type Favorite, type FavoriteTarget, hasTarget } from './favorite';
-import { type Removal, restoreFavorites } from './favorite-list';
+import {
+  createFavorite,
+  type Favorite,
+  type FavoriteTarget,
+  getTargetKey,
+  isDisplayedAs,
+  type PortableFavorite,
+} from './favorite';
+import { mergeFavorites } from './merge-favorites';
+import { countCharacters, getNoteLimit, replaceNote } from './note';
 
 export const UNDO_TIMEOUT_MS = 5000;
 
+export type NoteResult = 'saved' | 'tooLong' | 'storageFull';
+
+/** A command that would exceed the storage limit changes nothing. */
 export interface FavoritesController {
+  /** Unordered. Includes the favorites of poems that the package lacks. */
   favorites: ReadonlyStore<Favorite[]>;
-  /** The removals that `undoRemovals` reverts. Each removal restarts the timeout. */
-  removals: ReadonlyStore<ExpiringValue<Removal[]> | null>;
+  /** The records that `undoRemovals` restores. Each removal restarts the timeout. */
+  removals: ReadonlyStore<ExpiringValue<Favorite[]> | null>;
+  /** Saving a target whose removal is pending restores its record. */
   toggleFavorite(target: FavoriteTarget): void;
   removeFavorite(favoriteId: string): void;
   undoRemovals(): void;
+  saveNote(favoriteId: string, note: string): NoteResult;
+  /** Returns the records with new targets, or null when the storage limit refuses the import. */
+  importFavorites(importedFavorites: PortableFavorite[]): Favorite[] | null;
 }
 
-export function createFavoritesController(
-  favorites: ValueStore<Favorite[]>,
-  createId: () => string,
-): FavoritesController {
-  const removals = createExpiringStore<Removal[]>(UNDO_TIMEOUT_MS);
+interface FavoritesDependencies {
+  book: Book;
+  favorites: ValueStore<Favorite[]>;
+  createId(): string;
+  /** Called when the storage limit refuses `toggleFavorite` or `undoRemovals`. */
+  onStorageFull(): void;
+}
 
-  function getRemovals(): Removal[] {
+export function createFavoritesController({
+  book,
+  favorites,
+  createId,
+  onStorageFull,
+}: FavoritesDependencies): FavoritesController {
+  const removals = createExpiringStore<Favorite[]>(UNDO_TIMEOUT_MS);
+
+  function toggleFavorite(target: FavoriteTarget): void {
+    const poem = book.getPoem(target.poemId);
+    // Several stored ranges can be clamped to the same displayed range.
+    const isMatch = (favorite: Favorite): boolean => isDisplayedAs(favorite, poem, target.range);
+    if (favorites.getState().some(isMatch)) removeFavorites(isMatch);
+    else if (getRemovals().some(isMatch)) restoreFavorites(getRemovals().filter(isMatch));
+    else addFavorite(target);
+  }
+
+  function addFavorite(target: FavoriteTarget): void {
+    const favorite = createFavorite(target, createId(), new Date().toISOString());
+    if (!writeWithinLimit(favorites.getState().concat(favorite))) onStorageFull();
+  }
+
+  function removeFavorites(isMatch: (favorite: Favorite) => boolean): void {
+    const removedFavorites = favorites.getState().filter(isMatch);
+    if (removedFavorites.length === 0) return;
+    favorites.replaceState(favorites.getState().filter((favorite) => !isMatch(favorite)));
+    removals.setValue([...getRemovals(), ...removedFavorites]);
+  }
+
+  function restoreFavorites(removedFavorites: Favorite[]): void {
+    const mergedFavorites = mergeFavorites(favorites.getState(), removedFavorites);
+    if (writeWithinLimit(mergedFavorites)) cancelRemovals(removedFavorites);
+    else onStorageFull();
+  }
+
+  function saveNote(favoriteId: string, note: string): NoteResult {
+    const favorite = favorites.getState().find(({ id }) => id === favoriteId);
+    if (!favorite) throw new Error(`Unknown favoriteId ${favoriteId}`);
+    if (countCharacters(note) > getNoteLimit(favorite.note ?? '')) return 'tooLong';
+    const editedFavorites = favorites
+      .getState()
+      .map((other) => (other === favorite ? replaceNote(favorite, note) : other));
+    return writeWithinLimit(editedFavorites) ? 'saved' : 'storageFull';
+  }
+
+  function importFavorites(importedFavorites: PortableFavorite[]): Favorite[] | null {
+    const additions = importedFavorites.map(({ createdAt, note = '', ...target }) =>
+      replaceNote(createFavorite(target, createId(), createdAt), note),
+    );
+    const targetKeys = new Set(additions.map(getTargetKey));
+    const restoredFavorites = getRemovals().filter((other) => targetKeys.has(getTargetKey(other)));
+    const storedFavorites = favorites.getState();
+    const mergedFavorites = mergeFavorites(storedFavorites, [...restoredFavorites, ...additions]);
+    if (!writeWithinLimit(mergedFavorites)) return null;
+    cancelRemovals(restoredFavorites);
+    return mergedFavorites.slice(storedFavorites.length);
+  }
+
+  function getRemovals(): Favorite[] {
     return removals.getState()?.value ?? [];
   }
 
-  function toggleFavorite(target: FavoriteTarget): void {
-    const savedFavorites = favorites.getState().filter((favorite) => hasTarget(favorite, target));
-    // Ranges that were clamped to a shortened poem can be equal, so there may be several.
-    for (const { id } of savedFavorites) removeFavorite(id);
-    if (savedFavorites.length > 0) return;
-    const favorite = createFavorite(target, createId(), new Date().toISOString());
-    favorites.replaceState(favorites.getState().concat(favorite));
+  function cancelRemovals(restoredFavorites: Favorite[]): void {
+    const remainingRemovals = getRemovals().filter((other) => !restoredFavorites.includes(other));
+    if (remainingRemovals.length > 0) removals.updateValue(remainingRemovals);
+    else removals.clearValue();
   }
 
-  function removeFavorite(favoriteId: string): void {
-    const index = favorites.getState().findIndex(({ id }) => id === favoriteId);
-    const favorite = favorites.getState()[index];
-    if (!favorite) return;
-    favorites.replaceState(favorites.getState().filter((other) => other !== favorite));
-    removals.setValue([...getRemovals(), { favorite, index, removedAt: new Date().toISOString() }]);
+  function writeWithinLimit(nextFavorites: Favorite[]): boolean {
+    const isWithinLimit = fitsStorageLimit(nextFavorites);
+    if (isWithinLimit) favorites.replaceState(nextFavorites);
+    return isWithinLimit;
   }
 
-  function undoRemovals(): void {
-    favorites.replaceState(restoreFavorites(favorites.getState(), getRemovals()));
-    removals.clearValue();
-  }
-
-  return { favorites, removals, toggleFavorite, removeFavorite, undoRemovals };
+  return {
+    favorites,
+    removals,
+    toggleFavorite,
+    removeFavorite: (favoriteId) => removeFavorites(({ id }) => id === favoriteId),
+    undoRemovals: () => restoreFavorites(getRemovals()),
+    saveNote,
+    importFavorites,
+  };
 }

@@ -8,6 +8,8 @@ export interface ExpiringValue<Value> {
 export interface ExpiringStore<Value> extends ReadonlyStore<ExpiringValue<Value> | null> {
   /** Replaces the value and restarts the timeout. */
   setValue(value: Value): void;
+  /** Replaces the current value, if there is one, and keeps its deadline. */
+  updateValue(value: Value): void;
   clearValue(): void;
 }
 
@@ -27,5 +29,10 @@ export function createExpiringStore<Value>(timeoutMs: number): ExpiringStore<Val
     replaceState({ value, expiresAtMs: Date.now() + timeoutMs });
   }
 
-  return { ...store, setValue, clearValue };
+  function updateValue(value: Value): void {
+    const state = store.getState();
+    replaceState(state && { ...state, value });
+  }
+
+  return { ...store, setValue, updateValue, clearValue };
 }

@@ -10,3 +10,8 @@ export type Migration = (data: unknown) => unknown;
 export function migrateSettingsToV2(data: unknown): unknown {
   return { ...z.looseObject({}).parse(data), showMeanings: false, autoAdvance: true };
 }
+
+/** Version 2 adds the optional `note`. No record grows, so a readable list stays readable. */
+export function migrateFavoritesToV2(data: unknown): unknown {
+  return data;
+}

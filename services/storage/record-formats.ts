@@ -6,7 +6,7 @@ import { poemProgressSchema } from '@/lib/progress/poem-progress';
 import { readingPositionSchema } from '@/lib/reading/reading-position';
 import { recentQuerySchema } from '@/lib/search/recent-queries';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/lib/settings/settings';
-import { type Migration, migrateSettingsToV2 } from './migrations';
+import { type Migration, migrateFavoritesToV2, migrateSettingsToV2 } from './migrations';
 
 /** One storage key. Its value is the JSON text of `{ version, data }`. */
 export interface RecordFormat<Value> {
@@ -21,7 +21,10 @@ export interface RecordFormat<Value> {
 }
 
 export const RECORD_FORMATS = {
-  favorites: createListFormat('favorites', favoriteSchema),
+  favorites: {
+    ...createListFormat('favorites', favoriteSchema),
+    migrations: [migrateFavoritesToV2],
+  },
   progress: createListFormat('progress', poemProgressSchema),
   downloads: createListFormat('downloads', downloadSchema),
   recentQueries: createListFormat('recentQueries', recentQuerySchema),

@@ -1,89 +1,110 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { freePoem, shortPoem } from '@/__tests__/support/sample-content';
+import * as fc from 'fast-check';
+import { createPhone } from '@/__tests__/support/favorites-harness';
+import { book, freePoem, shortPoem } from '@/__tests__/support/sample-content';
 import { launchStorage } from '@/__tests__/support/storage-harness';
-import { type Favorite, getFavoriteTarget } from '@/lib/favorites/favorite';
-import { createFavoritesController, UNDO_TIMEOUT_MS } from '@/lib/favorites/favorites-controller';
+import { getFavoriteTarget } from '@/lib/favorites/favorite';
+import { listFavorites } from '@/lib/favorites/favorite-list';
 import { createRange } from '@/lib/reading/couplet-range';
 
-/** Runs random sequences against the real controller and storage, and against a simple model. */
-
-import { randomUUID } from 'node:crypto';
-import * as fc from 'fast-check';
-
-const TARGETS = [
+const targetArbitrary = fc.constantFrom(
   { poemId: freePoem.id, range: null },
   { poemId: freePoem.id, range: createRange(0) },
   { poemId: freePoem.id, range: createRange(0, 2) },
   { poemId: shortPoem.id, range: null },
-];
-
-const targetIndexArbitrary = fc.nat(TARGETS.length - 1);
-const actionArbitrary = fc.oneof(
-  { weight: 4, arbitrary: fc.record({ type: fc.constant('toggle'), index: targetIndexArbitrary }) },
-  { weight: 2, arbitrary: fc.record({ type: fc.constant('delete'), index: targetIndexArbitrary }) },
-  { weight: 2, arbitrary: fc.record({ type: fc.constant('undo') }) },
-  { weight: 1, arbitrary: fc.record({ type: fc.constantFrom('timeout', 'restart') }) },
 );
+const actionArbitrary = fc.record({
+  name: fc.oneof(
+    { weight: 4, arbitrary: fc.constant('toggleFavorite') },
+    { weight: 6, arbitrary: fc.constantFrom('saveNote', 'removeFavorite', 'undoRemovals') },
+    { weight: 2, arbitrary: fc.constantFrom('expireRemovals', 'restartApp', 'moveToEmptyPhone') },
+  ),
+  target: targetArbitrary,
+  note: fc.string({ unit: 'binary' }).filter((note) => note === '' || note.trim() !== ''),
+});
 
-/** The model holds every favorite ever created, oldest first, each with its current state. */
 interface ModelRecord {
-  favorite: Favorite;
-  targetIndex: number;
-  state: 'saved' | 'undoable' | 'deleted';
+  target: unknown;
+  createdAt: string;
+  note?: string;
+  isRemovalPending: boolean;
 }
 
-async function launchController() {
-  return createFavoritesController((await launchStorage()).favorites, randomUUID);
-}
+/** Applies each action to the real controller and storage, and to a model that is newest first. */
+async function createSimulation() {
+  await jest.runAllTimersAsync();
+  await AsyncStorage.clear();
+  let phone = createPhone(await launchStorage());
+  let model: ModelRecord[] = [];
 
-/** For each target, the oldest record that is not deleted wins. */
-function undoInModel(model: ModelRecord[]) {
-  for (const targetIndex of TARGETS.keys()) {
-    const records = model.filter(
-      (record) => record.targetIndex === targetIndex && record.state !== 'deleted',
-    );
-    for (const record of records) record.state = record === records[0] ? 'saved' : 'deleted';
+  const findRecord = (target) => model.find((record) => record.target === target);
+  const findFavoriteId = (target) =>
+    phone.getFavorites().find(({ createdAt }) => createdAt === findRecord(target)?.createdAt)?.id;
+
+  function finalizeRemovals() {
+    model = model.filter((record) => !record.isRemovalPending);
   }
+
+  return {
+    toggleFavorite({ target }) {
+      phone.toggleFavorite(target);
+      const record = findRecord(target);
+      if (record) record.isRemovalPending = !record.isRemovalPending;
+      else model.unshift({ target, createdAt: new Date().toISOString(), isRemovalPending: false });
+    },
+    saveNote({ target, note }) {
+      if (!findFavoriteId(target)) return;
+      phone.saveNote(findFavoriteId(target), note);
+      findRecord(target).note = note || undefined;
+    },
+    removeFavorite({ target }) {
+      if (!findFavoriteId(target)) return;
+      phone.removeFavorite(findFavoriteId(target));
+      findRecord(target).isRemovalPending = true;
+    },
+    undoRemovals() {
+      phone.undoRemovals();
+      for (const record of model) record.isRemovalPending = false;
+    },
+    expireRemovals() {
+      jest.advanceTimersByTime(5000);
+      finalizeRemovals();
+    },
+    async restartApp() {
+      phone = createPhone(await launchStorage());
+      finalizeRemovals();
+    },
+    async moveToEmptyPhone() {
+      const text = await phone.exportText();
+      await AsyncStorage.clear();
+      phone = createPhone(await launchStorage());
+      await phone.importContent(text);
+      finalizeRemovals();
+    },
+    assertAgreement() {
+      const listedRecords = listFavorites(book, phone.getFavorites()).map(({ favorite }) => ({
+        target: getFavoriteTarget(favorite),
+        createdAt: favorite.createdAt,
+        note: favorite.note,
+        isRemovalPending: false,
+      }));
+      expect(listedRecords).toEqual(model.filter((record) => !record.isRemovalPending));
+      expect(phone.getRemovals()).toHaveLength(model.length - listedRecords.length);
+    },
+  };
 }
 
 async function runSequence(actions) {
-  await jest.runAllTimersAsync();
-  await AsyncStorage.clear();
-  const model: ModelRecord[] = [];
-  let controller = await launchController();
-
-  for (const { type, index } of actions) {
-    const savedRecord = model.find(
-      (record) => record.targetIndex === index && record.state === 'saved',
-    );
-    if (savedRecord) savedRecord.state = 'undoable';
-    if (type === 'toggle') {
-      controller.toggleFavorite(TARGETS[index]);
-      const favorite = controller.favorites.getState().at(-1);
-      if (!savedRecord) model.push({ favorite, targetIndex: index, state: 'saved' });
-    } else if (type === 'delete') {
-      controller.removeFavorite(savedRecord?.favorite.id ?? 'unknown');
-    } else if (type === 'undo') {
-      controller.undoRemovals();
-      undoInModel(model);
-    } else {
-      if (type === 'restart') controller = await launchController();
-      else jest.advanceTimersByTime(UNDO_TIMEOUT_MS);
-      for (const record of model) if (record.state === 'undoable') record.state = 'deleted';
-    }
-
-    const expectedRecords = model.filter(({ state }) => state === 'saved');
-    const favorites = controller.favorites.getState();
-    expect(favorites).toEqual(expectedRecords.map(({ favorite }) => favorite));
-    expect(favorites.map(getFavoriteTarget)).toEqual(
-      expectedRecords.map(({ targetIndex }) => TARGETS[targetIndex]),
-    );
+  const simulation = await createSimulation();
+  for (const action of actions) {
+    await jest.advanceTimersByTimeAsync(1);
+    await simulation[action.name](action);
+    simulation.assertAgreement();
   }
 }
 
-test('any sequence of toggle, delete, undo, timeout and restart agrees with the model', async () => {
-  jest.useFakeTimers();
+test('any sequence of toggle, note, delete, undo, timeout, restart and transfer agrees with the model', async () => {
   const sequenceArbitrary = fc.array(actionArbitrary, { minLength: 10, maxLength: 40 });
 
-  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), { seed: 1257, numRuns: 300 });
+  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), { seed: 1257, numRuns: 200 });
 });
