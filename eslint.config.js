@@ -13,7 +13,7 @@ const FRAMEWORK_IMPORTS = {
   message: 'lib/ is plain TypeScript: it imports nothing from React, React Native or Expo.',
 };
 const DEVICE_IMPORTS = {
-  regex: 'async-storage|netinfo|^expo-(audio|clipboard|crypto|file-system)',
+  regex: 'async-storage|netinfo|^expo-(audio|clipboard|crypto|document-picker|file-system|sharing)',
   message: 'Only services/ calls device libraries.',
 };
 
