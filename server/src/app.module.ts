@@ -6,12 +6,12 @@ import { AudioModule } from './audio/audio.module.js';
 import { type Environment, environmentConfig } from './config/environment.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
 import { HealthModule } from './health/health.module.js';
-import { NoStoreExceptionFilter } from './http/no-store-exception.filter.js';
+import { AllExceptionsFilter } from './http/all-exceptions.filter.js';
 import { ShutdownService } from './http/shutdown.service.js';
 
 @Module({
   imports: [
-    ConfigModule.forRoot({ isGlobal: true, ignoreEnvFile: true, load: [environmentConfig] }),
+    ConfigModule.forRoot({ isGlobal: true, load: [environmentConfig] }),
     TypeOrmModule.forRootAsync({
       inject: [environmentConfig.KEY],
       useFactory: (environment: Environment) => createDataSourceOptions(environment.DATABASE_URL),
@@ -19,6 +19,6 @@ import { ShutdownService } from './http/shutdown.service.js';
     AudioModule,
     HealthModule,
   ],
-  providers: [ShutdownService, { provide: APP_FILTER, useClass: NoStoreExceptionFilter }],
+  providers: [ShutdownService, { provide: APP_FILTER, useClass: AllExceptionsFilter }],
 })
 export class AppModule {}

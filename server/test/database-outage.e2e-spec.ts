@@ -1,3 +1,4 @@
+import { DataSource } from 'typeorm';
 import { describe, expect, test } from 'vitest';
 import { startDatabaseProxy } from './support/database-proxy.js';
 import { createEnvironment, listFileNames, startServer } from './support/test-server.js';
@@ -28,7 +29,7 @@ describe('during a database outage', () => {
   test('GET still serves an object that was requested before', async () => {
     const { server, proxy } = await startProxiedServer();
     await uploadAudio(server);
-    await server.client.head(AUDIO_PATH);
+    await server.client.get(AUDIO_PATH);
     proxy.startOutage();
     await server.client.get(AUDIO_PATH).expect(200, CONTENT);
   });
@@ -48,4 +49,21 @@ test('the server reconnects after a database outage', async () => {
   await server.client.get(AUDIO_PATH).expect(503);
   proxy.endOutage();
   await server.client.get(AUDIO_PATH).expect(200, CONTENT);
+});
+
+describe('after a failover that leaves every pooled connection unresponsive', () => {
+  const POOL_SIZE = 10;
+
+  function runConcurrently<Result>(task: () => PromiseLike<Result>) {
+    return Promise.all(Array.from({ length: POOL_SIZE }, task));
+  }
+
+  test.each([AUDIO_PATH, '/health'])('GET %s recovers after one query timeout', async (urlPath) => {
+    const { server, proxy } = await startProxiedServer();
+    await uploadAudio(server);
+    await runConcurrently(() => server.app.get(DataSource).query('SELECT 1'));
+    proxy.startFailover();
+    await runConcurrently(() => server.client.get('/audio/unknown.mp3'));
+    await server.client.get(urlPath).expect(200);
+  });
 });

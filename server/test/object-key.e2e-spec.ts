@@ -17,9 +17,9 @@ describe.each([
 
   test('gets 404 from GET without a lookup', async () => {
     const server = await startServer();
-    const findObject = vi.spyOn(server.app.get(AudioService), 'findObject');
+    const loadObject = vi.spyOn(server.app.get(AudioService), 'loadObject');
     await server.client.get(urlPath).expect(404);
-    expect(findObject).not.toHaveBeenCalled();
+    expect(loadObject).not.toHaveBeenCalled();
   });
 
   test('gets 400 from PUT without a write', async () => {

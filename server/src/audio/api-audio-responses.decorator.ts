@@ -12,12 +12,20 @@ export function ApiAudioResponses(content?: ApiResponseOptions['content']): Meth
     ApiResponse({ status: HttpStatus.NOT_MODIFIED, description: 'If-None-Match is the ETag.' }),
     ApiResponse({ status: HttpStatus.NOT_FOUND, description: 'No file has this objectKey.' }),
     ApiResponse({
+      status: HttpStatus.PRECONDITION_FAILED,
+      description: 'If-Match is another ETag.',
+    }),
+    ApiResponse({
       status: HttpStatus.REQUESTED_RANGE_NOT_SATISFIABLE,
       description: 'The range is outside the file.',
     }),
     ApiResponse({
+      status: HttpStatus.INTERNAL_SERVER_ERROR,
+      description: "The file's size differs from its row.",
+    }),
+    ApiResponse({
       status: HttpStatus.SERVICE_UNAVAILABLE,
-      description: 'The database is unavailable.',
+      description: 'The database or the volume is unavailable.',
     }),
   );
 }

@@ -62,6 +62,7 @@ export class AudioUploadController {
   @ApiPayloadTooLargeResponse({ description: `The body exceeds ${MAX_UPLOAD_BYTES} bytes.` })
   @ApiUnsupportedMediaTypeResponse({ description: 'Content-Type is not an audio type.' })
   @ApiServiceUnavailableResponse({ description: 'The database or the volume is unavailable.' })
+  @ApiResponse({ status: HttpStatus.INSUFFICIENT_STORAGE, description: 'The volume is full.' })
   async uploadAudio(
     @Param('objectKey', new ObjectKeyPipe(HttpStatus.BAD_REQUEST)) objectKey: string,
     @UploadHeaders() declaredContent: DeclaredContent,
@@ -70,12 +71,16 @@ export class AudioUploadController {
   ): Promise<AudioObject> {
     try {
       const declaredObject = { objectKey, ...declaredContent };
-      const result = await this.audioService.storeObject(declaredObject, request);
+      const content = request.iterator({ destroyOnReturn: false });
+      const result = await this.audioService.storeObject(declaredObject, content);
       response.status(result.isCreated ? HttpStatus.CREATED : HttpStatus.OK);
       return result.storedObject;
     } catch (error) {
       // As an HttpException, a client's disconnect is not logged as a server error.
-      if (error === request.errored) throw new BadRequestException('The upload was aborted');
+      if (request.errored)
+        throw new BadRequestException('The upload was aborted', { cause: error });
+      // Discards the rest of the body, so that a client that is still sending receives the error.
+      request.resume();
       throw error;
     }
   }

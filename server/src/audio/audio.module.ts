@@ -10,5 +10,6 @@ import { MediaDirectoryService } from './media-directory.service.js';
   imports: [TypeOrmModule.forFeature([AudioObject])],
   controllers: [AudioDownloadController, AudioUploadController],
   providers: [AudioService, MediaDirectoryService],
+  exports: [MediaDirectoryService],
 })
 export class AudioModule {}

@@ -1,8 +1,9 @@
 import {
   BadRequestException,
   ConflictException,
+  HttpException,
   Injectable,
-  Logger,
+  NotFoundException,
   ServiceUnavailableException,
 } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
@@ -20,7 +21,6 @@ interface StoreResult {
 
 @Injectable()
 export class AudioService {
-  private readonly logger = new Logger(AudioService.name);
   /** Rows are immutable and unknown keys are not cached, so instances need no invalidation. */
   private readonly cache = new LRUCache<string, AudioObject>({ max: MAX_CACHED_OBJECT_COUNT });
 
@@ -29,14 +29,15 @@ export class AudioService {
     private readonly mediaDirectory: MediaDirectoryService,
   ) {}
 
-  async findObject(objectKey: string): Promise<AudioObject | null> {
-    const cachedObject = this.cache.get(objectKey);
-    if (cachedObject) return cachedObject;
+  async getCachedObject(objectKey: string): Promise<AudioObject> {
+    return this.cache.get(objectKey) ?? this.loadObject(objectKey);
+  }
 
-    const storedObject = await this.repository
-      .findOneBy({ objectKey })
-      .catch((error: unknown) => this.throwUnavailable(error));
-    if (storedObject) this.cache.set(objectKey, storedObject);
+  /** Reads the row from the database, and caches it. */
+  async loadObject(objectKey: string): Promise<AudioObject> {
+    const storedObject = await this.repository.findOneBy({ objectKey }).catch(throwDatabaseError);
+    if (!storedObject) throw new NotFoundException(`Unknown objectKey ${objectKey}`);
+    this.cache.set(objectKey, storedObject);
     return storedObject;
   }
 
@@ -48,8 +49,9 @@ export class AudioService {
         throw new BadRequestException(`The body has sha256 ${actualSha256}, expected ${sha256}`);
       }
       const result = await this.commitObject(declaredObject, temporaryPath).catch(
-        (error: unknown) => this.throwUnavailable(error),
+        throwDatabaseError,
       );
+      this.cache.delete(objectKey);
       if (result.storedObject.sha256 !== sha256) {
         throw new ConflictException(
           `objectKey ${objectKey} already exists with sha256 ${result.storedObject.sha256}`,
@@ -82,9 +84,9 @@ export class AudioService {
       return { storedObject, isCreated: insertResult.raw.length > 0 };
     });
   }
+}
 
-  private throwUnavailable(cause: unknown): never {
-    this.logger.error(cause);
-    throw new ServiceUnavailableException('The media store is unavailable', { cause });
-  }
+function throwDatabaseError(cause: unknown): never {
+  if (cause instanceof HttpException) throw cause;
+  throw new ServiceUnavailableException('The database is unavailable', { cause });
 }

@@ -11,7 +11,7 @@ import { isHash } from 'class-validator';
 import type { Request } from 'express';
 import type { AudioObject } from './audio-object.entity.js';
 
-export const MAX_UPLOAD_BYTES = 100_000_000;
+export const MAX_UPLOAD_BYTES = 40_000_000;
 export const SHA256_HEADER = 'X-Content-SHA256';
 
 export type DeclaredContent = Omit<AudioObject, 'objectKey'>;

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { parseEnv } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { Environment, validateEnvironment } from './environment.js';
 
@@ -35,4 +37,11 @@ describe('validateEnvironment', () => {
     const variables = { ...REQUIRED_VARIABLES, [name]: value };
     expect(() => validateEnvironment(Environment, variables)).toThrow(`${name} must`);
   });
+});
+
+test('.env.example lists every variable', async () => {
+  const example = await readFile(new URL('../../.env.example', import.meta.url), 'utf8');
+  expect(Object.keys(parseEnv(example)).toSorted()).toEqual(
+    Object.keys(new Environment()).toSorted(),
+  );
 });

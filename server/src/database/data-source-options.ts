@@ -12,6 +12,11 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
     entities: [AudioObject],
     migrations: [CreateAudioObject1799481393905],
     connectTimeoutMS: DATABASE_TIMEOUT_MS,
-    extra: { query_timeout: DATABASE_TIMEOUT_MS },
+    extra: {
+      query_timeout: DATABASE_TIMEOUT_MS,
+      // TypeORM releases a timed-out connection as if it were usable. With this lifetime, such a
+      // connection has always expired, so the pool replaces it and recovers from a failover.
+      maxLifetimeSeconds: DATABASE_TIMEOUT_MS / 1000,
+    },
   };
 }

@@ -1,8 +1,11 @@
 import type { NestApplicationOptions } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 
-/** Node's default of 5 minutes would abort a 100 MB upload on a link slower than 3 Mbit/s. */
+/** Node's default of 5 minutes would abort a 40 MB upload on a link slower than 1 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+/** Releases the socket, file and buffers of a paused player, which resumes with a range request. */
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** The only request body is an upload, which is streamed to disk. */
 export const APP_OPTIONS: NestApplicationOptions = { bodyParser: false };
@@ -16,5 +19,7 @@ export function configureHttp(app: NestExpressApplication): void {
     methods: ['GET', 'HEAD'],
     exposedHeaders: ['Accept-Ranges', 'Content-Range', 'ETag'],
   });
-  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  const server = app.getHttpServer();
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
+  server.timeout = IDLE_TIMEOUT_MS;
 }

@@ -3,7 +3,7 @@ import net from 'node:net';
 import { pipeline } from 'node:stream';
 import { onTestFinished } from 'vitest';
 
-/** A TCP proxy in front of PostgreSQL, which simulates an outage by closing every connection. */
+/** A TCP proxy in front of PostgreSQL, which simulates outages and failovers. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const { hostname, port } = new URL(databaseUrl);
   const clientSockets = new Set<net.Socket>();
@@ -19,18 +19,30 @@ export async function startDatabaseProxy(databaseUrl: string) {
     pipeline(clientSocket, databaseSocket, clientSocket, () => clientSockets.delete(clientSocket));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
+  onTestFinished(() => {
+    proxy.close();
+    closeConnections();
+  });
+
+  function closeConnections() {
+    for (const clientSocket of clientSockets) clientSocket.destroy();
+  }
 
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = `127.0.0.1:${(proxy.address() as net.AddressInfo).port}`;
   return {
     url: proxyUrl.href,
+    /** Closes every connection, and refuses new ones. */
     startOutage() {
       isAvailable = false;
-      for (const clientSocket of clientSockets) clientSocket.destroy();
+      closeConnections();
     },
     endOutage() {
       isAvailable = true;
+    },
+    /** Drops the packets of the existing connections without closing them. New connections work. */
+    startFailover() {
+      for (const clientSocket of clientSockets) clientSocket.unpipe();
     },
   };
 }

@@ -21,7 +21,7 @@ export async function createEnvironment() {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'toranj-media-'));
   onTestFinished(async () => {
     await database.drop();
-    await rm(mediaDirectory, { recursive: true });
+    await rm(mediaDirectory, { recursive: true, force: true });
   });
   return {
     DATABASE_URL: database.url,
