@@ -29,7 +29,7 @@ export async function prepareStandInTracks(poems: Poem[]): Promise<Recording[]> 
     writeFileSync(path.join(directory, `${poem.id}.wav`), createToneWav(poem));
     writeFileSync(path.join(directory, `${poem.id}.xml`), createToneCueFile(poem));
   }
-  const recordings = await readRecordings(directory, poems, RECITER);
+  const { recordings } = await readRecordings(directory, poems, RECITER);
   writeJsonFile(trackListPath, recordings);
   return recordings;
 }

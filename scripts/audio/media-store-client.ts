@@ -26,8 +26,7 @@ export async function publishRecording(
 
 async function isStored(url: string, { recitation }: Recording): Promise<boolean> {
   const signal = AbortSignal.timeout(HEAD_TIMEOUT_MS);
-  const { ok, headers } = await sendRequest(url, { method: 'HEAD', signal });
-  // The ETag comes from the database, and the length from the stored file.
+  const { ok, headers } = await sendRequest(url, { method: 'HEAD', cache: 'no-store', signal });
   const isComplete = Number(headers.get('Content-Length')) === recitation.bytes;
   return ok && isComplete && (headers.get('ETag') ?? '').includes(recitation.sha256);
 }
@@ -43,7 +42,8 @@ async function uploadFile(
     headers: { ...headers, Authorization: `Bearer ${uploadToken}` },
     body: await openAsBlob(filePath, { type: contentType }),
   });
-  const body: UploadResponseBody = await response.json().catch(() => ({}));
+  const isJson = response.headers.get('Content-Type')?.startsWith('application/json');
+  const body: UploadResponseBody = isJson ? await response.json() : {};
   if (!response.ok || body.sha256 !== sha256) {
     const cause = body.message ?? 'The response is not from a media store';
     throw new Error(`PUT ${url} returned ${response.status} ${response.statusText}: ${cause}`);

@@ -3,7 +3,7 @@ import type { Poem } from '@/lib/book/book-package';
 import { DEFAULT_PATHS, readBookConfig } from '@/scripts/content/book-config';
 import { loadBookSource } from '@/scripts/content/book-source';
 import { createTextPackage } from '@/scripts/content/book-text';
-import { ContentError } from '@/scripts/content/content-error';
+import { ContentError, type ValidationIssue } from '@/scripts/content/content-error';
 import { writeJsonFile } from '@/scripts/content/files';
 import { type Recitation, readRecitations } from '@/scripts/content/recitations';
 import { type MediaStore, publishRecording } from './media-store-client';
@@ -11,8 +11,9 @@ import { readMediaStoreConfig } from './media-store-environment';
 import { type Recording, readRecordings } from './recordings';
 
 const USAGE = `Usage: npm run audio:publish -- DIRECTORY --reciter NAME [options]
-  --config FILE       default: ${DEFAULT_PATHS.config}
-  --recitations FILE  default: ${DEFAULT_PATHS.recitations}
+  --allow-cue-mismatch  accept cue files that do not match their recording or poem
+  --config FILE         default: ${DEFAULT_PATHS.config}
+  --recitations FILE    default: ${DEFAULT_PATHS.recitations}
 Environment: EXPO_PUBLIC_MEDIA_URL and UPLOAD_TOKEN are the media store's address and token.`;
 
 async function publishAudio(): Promise<void> {
@@ -20,6 +21,7 @@ async function publishAudio(): Promise<void> {
     allowPositionals: true,
     options: {
       reciter: { type: 'string' },
+      'allow-cue-mismatch': { type: 'boolean' },
       config: { type: 'string', default: DEFAULT_PATHS.config },
       recitations: { type: 'string', default: DEFAULT_PATHS.recitations },
       help: { type: 'boolean' },
@@ -38,8 +40,13 @@ async function publishAudio(): Promise<void> {
   const mediaStore = readMediaStoreConfig(process.env);
   const existingRecitations = readRecitations(options.recitations);
   const poems = loadPoems(options.config);
-  const recordings = await readRecordings(directory, poems, reciter);
-  warnAboutMissingCues(recordings, poems);
+  const { recordings, cueMismatches, warnings } = await readRecordings(directory, poems, reciter);
+  [...warnings, ...cueMismatches].forEach(printWarning);
+  if (cueMismatches.length > 0 && !options['allow-cue-mismatch']) {
+    throw new Error(
+      'A cue file does not match. If its timings are correct, as after re-encoding, add --allow-cue-mismatch.',
+    );
+  }
   await publishWithProgress(mediaStore, recordings);
 
   const recitations = mergeRecitations(existingRecitations, recordings);
@@ -54,15 +61,8 @@ function loadPoems(configPath: string): Poem[] {
   return createTextPackage(source).poems;
 }
 
-/** A reciter may skip a couplet, but many missing cues mean the cue file of another recording. */
-function warnAboutMissingCues(recordings: Recording[], poems: Poem[]): void {
-  for (const { filePath, recitation } of recordings) {
-    const coupletCount = poems.find(({ id }) => id === recitation.poemId)?.coupletIds.length;
-    const cuedCount = new Set(recitation.cues.map((cue) => cue.coupletIndex)).size;
-    if (cuedCount > 0 && cuedCount !== coupletCount) {
-      console.warn(`Warning: ${filePath} has cues for ${cuedCount} of ${coupletCount} couplets`);
-    }
-  }
+function printWarning({ location, message }: ValidationIssue): void {
+  console.warn(`Warning: ${location}: ${message}`);
 }
 
 async function publishWithProgress(mediaStore: MediaStore, recordings: Recording[]): Promise<void> {
@@ -74,13 +74,23 @@ async function publishWithProgress(mediaStore: MediaStore, recordings: Recording
   }
 }
 
-/** A recording replaces the existing recitation of its poem. */
+/** A recording replaces its poem's recitation. Unchanged audio without a cue file keeps its cues. */
 function mergeRecitations(
   existingRecitations: Recitation[],
   recordings: Recording[],
 ): Recitation[] {
-  const recitations = [...existingRecitations, ...recordings.map(({ recitation }) => recitation)];
-  return [...new Map(recitations.map((recitation) => [recitation.poemId, recitation])).values()];
+  const recitationsByPoemId = new Map(existingRecitations.map((record) => [record.poemId, record]));
+  for (const { filePath, recitation } of recordings) {
+    const existing = recitationsByPoemId.get(recitation.poemId);
+    const reusableCues = existing?.sha256 === recitation.sha256 ? existing.cues : [];
+    const cues = recitation.cues.length > 0 ? recitation.cues : reusableCues;
+    if (cues.length === 0 && existing?.cues.length) {
+      const message = 'The recording has no cue file, and replaces another that had cues';
+      printWarning({ location: filePath, message });
+    }
+    recitationsByPoemId.set(recitation.poemId, { ...recitation, cues });
+  }
+  return [...recitationsByPoemId.values()];
 }
 
 publishAudio().catch((error: Error) => {

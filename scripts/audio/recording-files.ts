@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Poem } from '@/lib/book/book-package';
 import { findDuplicateIds, type ValidationIssue } from '@/scripts/content/content-error';
+import { parseNumber } from '@/scripts/content/table-file';
 
 const AUDIO_EXTENSION_PATTERN = /\.(mp3|m4a|wav)$/i;
 const CUE_EXTENSION_PATTERN = /\.xml$/i;
@@ -59,14 +60,20 @@ function listVisibleFiles(directory: string): string[] {
 }
 
 function parsePoemId(filePath: string): string | undefined {
-  const poemNumber = POEM_NUMBER_PATTERN.exec(path.basename(filePath))?.[1];
+  const poemNumber = POEM_NUMBER_PATTERN.exec(normalizeName(filePath))?.[1];
   return poemNumber && `p${poemNumber}`;
 }
 
-/** Compares names without their extension, ignoring case. */
 function findSameName(filePath: string, candidatePaths: string[]): string | undefined {
-  const expectedName = path.parse(filePath).name.toLowerCase();
-  return candidatePaths.find(
-    (candidate) => path.parse(candidate).name.toLowerCase() === expectedName,
-  );
+  const expectedName = normalizeName(filePath);
+  return candidatePaths.find((candidatePath) => normalizeName(candidatePath) === expectedName);
+}
+
+/** Returns the name in lower case with ASCII digits, without its extension and direction marks. */
+function normalizeName(filePath: string): string {
+  return path
+    .parse(filePath)
+    .name.toLowerCase()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Nd}/gu, (digit) => String(parseNumber(digit)));
 }

@@ -1,6 +1,10 @@
 import { hash } from 'node:crypto';
-import { truncateSync } from 'node:fs';
 import path from 'node:path';
+import {
+  formatCueFile,
+  formatPoemAudio,
+  readAudioFixture,
+} from '@/__tests__/support/audio-fixtures';
 import { createTestBook, createTestRecitation } from '@/__tests__/support/books';
 import {
   createSourceConfig,
@@ -36,7 +40,6 @@ function createProject(files: FileTree) {
     ...files,
   });
   return {
-    workingDirectory,
     readTrackList: () => readRecitations(path.join(workingDirectory, 'content/recitations.json')),
     publishAudio: (variables = {}, scriptArguments = ['audio', '--reciter', RECITER]) =>
       runScript('scripts/audio/publish-audio.ts', {
@@ -73,14 +76,61 @@ test('audio:publish uploads a misnamed file with the type of its content', async
   ]);
 });
 
-test('audio:publish measures the duration of an MP3 file', async () => {
-  // One silent frame of 1152 samples: MPEG-1 Layer III, 32 kbit/s, 48 kHz, mono.
-  const frame = Buffer.concat([Buffer.from('fffb14c0', 'hex')], 96);
-  const project = createProject({ 'audio/2.mp3': Buffer.concat(Array(100).fill(frame)) });
-  await project.publishAudio();
-  expect(project.readTrackList()).toMatchObject([
-    { objectKey: expect.stringMatching(/\.mp3$/), durationSec: 3 },
-  ]);
+test('audio:publish publishes a VBR MP3 with a warning and its remedy', async () => {
+  const project = createProject({ 'audio/2.mp3': readAudioFixture('vbr.mp3') });
+  expect(await project.publishAudio()).toMatchObject({
+    exitCode: 0,
+    stderr: expect.stringMatching(/2\.mp3: .*VBR MP3.*ffmpeg/),
+  });
+});
+
+describe('with a cue file of another recording', () => {
+  const files = {
+    'audio/2.wav': WAV,
+    'audio/2.xml': formatCueFile(formatPoemAudio('0@0 2@10', { PoemId: 2, FileCheckSum: 'ab' })),
+  };
+
+  test('audio:publish reports the mismatch and the option that accepts it', async () => {
+    expect(await createProject(files).publishAudio()).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(`2.xml: .* MD5 ${hash('md5', WAV)}\n.*--allow-cue-mismatch`),
+    });
+  });
+
+  test('audio:publish uploads nothing', async () => {
+    await createProject(files).publishAudio();
+    expect(server.uploads).toEqual([]);
+  });
+
+  test('audio:publish --allow-cue-mismatch publishes the cues', async () => {
+    const project = createProject(files);
+    await project.publishAudio({}, ['audio', '--reciter', RECITER, '--allow-cue-mismatch']);
+    expect(project.readTrackList()[0]?.cues).toHaveLength(2);
+  });
+});
+
+describe('for a poem whose recitation has cues', () => {
+  const cues = [{ coupletIndex: 1, startMs: 7 }];
+  const recitation = { ...createTestRecitation(book.getPoem('p2')), sha256: SHA256, cues };
+  const files = { 'content/recitations.json': JSON.stringify([recitation]) };
+
+  test('audio:publish keeps them for the same audio without a cue file', async () => {
+    const project = createProject({ ...files, 'audio/2.wav': WAV });
+    await project.publishAudio();
+    expect(project.readTrackList()).toMatchObject([{ reciter: RECITER, cues }]);
+  });
+
+  test('audio:publish replaces them from a cue file', async () => {
+    const project = createProject({ ...files, 'audio/2.wav': WAV, 'audio/2.xml': CUE_FILE });
+    await project.publishAudio();
+    expect(project.readTrackList()[0]?.cues.map(({ startMs }) => startMs)).toEqual([500, 2500]);
+  });
+
+  test('audio:publish removes them for other audio, with a warning', async () => {
+    const project = createProject({ ...files, 'audio/2.mp3': readAudioFixture('cbr.mp3') });
+    expect((await project.publishAudio()).stderr).toContain('replaces another that had cues');
+    expect(project.readTrackList()).toMatchObject([{ cues: [] }]);
+  });
 });
 
 test('audio:publish replaces the recitation of its poem and keeps the others', async () => {
@@ -130,14 +180,13 @@ test('audio:publish names every unusable file before it uploads anything', async
     'audio/2.mp3': '<html>Not found</html>',
     'audio/3.wav': WAV,
     'audio/3.xml': CUE_FILE,
-    'audio/4.wav': WAV,
+    'audio/4.mp3': readAudioFixture('cbr.mp3').subarray(0, 1000),
     'audio/99.wav': WAV,
   });
-  truncateSync(path.join(project.workingDirectory, 'audio/4.wav'), 100_000_001);
   const { stderr } = await project.publishAudio();
   expect(stderr).toContain('2.mp3: The file contains no audio');
   expect(stderr).toContain('3.xml: PoemId 2 does not match poemId p3');
-  expect(stderr).toContain('4.wav: The file has 100000001 bytes');
+  expect(stderr).toContain('4.mp3: The file is truncated');
   expect(stderr).toContain('99.wav: Unknown poemId p99');
   expect(server.uploads).toEqual([]);
 });

@@ -17,15 +17,26 @@ function scanFiles(fileNames: string[]) {
   };
 }
 
-test.each(['12.mp3', '12-fz.m4a', 'p12.wav', 'P12 (1).MP3', '12 حکایت.mp3'])(
-  'findRecordingFiles reads the poem id of %s',
-  (fileName) => {
-    expect(scanFiles([fileName])).toMatchObject({ poemIds: ['p12'], messages: [] });
-  },
-);
+test.each([
+  '12.mp3',
+  '12-fz.m4a',
+  'p12.wav',
+  'P12 (1).MP3',
+  '12 حکایت.mp3',
+  '۱۲.mp3',
+  '١٢.mp3',
+  '\u200f۱۲ حکایت.mp3',
+  '\u202ap12.mp3',
+])('findRecordingFiles reads the poem id of %s', (fileName) => {
+  expect(scanFiles([fileName])).toMatchObject({ poemIds: ['p12'], messages: [] });
+});
 
 test('findRecordingFiles pairs a cue file by name, ignoring case', () => {
   expect(scanFiles(['1-fz.mp3', '1-FZ.XML', '2.mp3']).cueNames).toEqual(['1-FZ.XML', undefined]);
+});
+
+test('findRecordingFiles pairs names that differ in digits and direction marks', () => {
+  expect(scanFiles(['\u200f۱۲.mp3', '12.xml']).cueNames).toEqual(['12.xml']);
 });
 
 test('findRecordingFiles ignores hidden files, other files and subdirectories', () => {
