@@ -1,29 +1,20 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { closeSync, openSync } from 'node:fs';
-import { setTimeout } from 'node:timers/promises';
+import path from 'node:path';
 import { type MediaStore, publishRecording } from '@/scripts/audio/media-store-client';
 import type { Recording } from '@/scripts/audio/recordings';
 import { prepareDatabase } from './dev-database';
-import { assertPortAvailable, isPortListening, LOOPBACK_HOST } from './loopback-port';
+import { LOOPBACK_HOST } from './loopback-port';
 import {
   assertServerInstalled,
-  isServerBuildCurrent,
-  runServerScript,
-  SERVER_ENTRY_PATH,
+  runMigrations,
+  SERVER_DIRECTORY,
+  type ServerOptions,
+  startServer,
 } from './server-package';
 
-const MEDIA_DIRECTORY = 'dev/generated/media';
-/** The terminal belongs to Expo. */
+const MEDIA_DIRECTORY = path.resolve('dev/generated/media');
+/** The server logs to a file, because Expo's interactive CLI uses stdout. */
 const LOG_PATH = 'dev/generated/media-store.log';
-const POLL_INTERVAL_MS = 100;
-
-interface ServerOptions {
-  host: string;
-  port: number;
-  /** Stops the server. */
-  signal: AbortSignal;
-}
 
 /** Starts the server and publishes `recordings`. Reading needs no server, so a failure only warns. */
 export async function serveRecordings(
@@ -31,8 +22,7 @@ export async function serveRecordings(
   options: ServerOptions,
 ): Promise<void> {
   try {
-    const databaseUrl = await prepareServer(options.signal);
-    const mediaStore = await startServer(databaseUrl, options);
+    const mediaStore = await startMediaStore(options);
     for (const recording of recordings) await publishRecording(mediaStore, recording);
     console.log(
       `Media store: ${recordings.length} tracks on port ${options.port}, log in ${LOG_PATH}`,
@@ -43,47 +33,14 @@ export async function serveRecordings(
   }
 }
 
-/** Builds the server, and returns the URL of the migrated database. */
-async function prepareServer(signal: AbortSignal): Promise<string> {
+async function startMediaStore(options: ServerOptions): Promise<MediaStore> {
   assertServerInstalled();
   const databaseUrl = await prepareDatabase();
   console.log('Starting the media store');
-  if (!isServerBuildCurrent()) await runServerScript('build', { signal });
-  const env = { ...process.env, DATABASE_URL: databaseUrl };
-  await runServerScript('migration:run', { env, signal });
-  return databaseUrl;
-}
-
-async function startServer(
-  databaseUrl: string,
-  { host, port, signal }: ServerOptions,
-): Promise<MediaStore> {
-  await assertPortAvailable(port);
-  signal.throwIfAborted();
   // Random for each run, because the server may be reachable from the local network.
   const uploadToken = randomUUID();
-  const env = {
-    ...process.env,
-    DATABASE_URL: databaseUrl,
-    MEDIA_DIRECTORY,
-    UPLOAD_TOKEN: uploadToken,
-    HOST: host,
-    PORT: String(port),
-    NO_COLOR: '1',
-  };
-  const logFile = openSync(LOG_PATH, 'w');
-  const server = spawn(process.execPath, [SERVER_ENTRY_PATH], {
-    env,
-    stdio: ['ignore', logFile, logFile],
-  });
-  closeSync(logFile);
-  signal.addEventListener('abort', () => server.kill());
-
-  while (!(await isPortListening(port))) {
-    const exitStatus = server.exitCode ?? server.signalCode;
-    if (exitStatus !== null)
-      throw new Error(`The server exited with ${exitStatus}; see ${LOG_PATH}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
-  return { mediaUrl: `http://${LOOPBACK_HOST}:${port}`, uploadToken };
+  const variables = { DATABASE_URL: databaseUrl, MEDIA_DIRECTORY, UPLOAD_TOKEN: uploadToken };
+  await startServer(options, { directory: SERVER_DIRECTORY, variables, logPath: LOG_PATH });
+  await runMigrations(databaseUrl, options.signal);
+  return { mediaUrl: `http://${LOOPBACK_HOST}:${options.port}`, uploadToken };
 }

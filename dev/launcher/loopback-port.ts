@@ -1,18 +1,12 @@
-import { once } from 'node:events';
 import { connect } from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export async function isPortListening(port: number): Promise<boolean> {
-  const socket = connect(port, LOOPBACK_HOST);
-  try {
-    await once(socket, 'connect');
-    return true;
-  } catch {
-    return false;
-  } finally {
-    socket.destroy();
-  }
+export function isPortListening(port: number): Promise<boolean> {
+  const socket = connect(port, LOOPBACK_HOST).end();
+  return new Promise((resolve) => {
+    socket.on('connect', () => resolve(true)).on('error', () => resolve(false));
+  });
 }
 
 export async function assertPortAvailable(port: number): Promise<void> {

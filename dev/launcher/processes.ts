@@ -16,7 +16,7 @@ export async function runLauncher(launch: (signal: AbortSignal) => Promise<void>
   }
 }
 
-/** Runs the Expo CLI in dev/, with the terminal attached for its QR code and keys. */
+/** Runs the Expo CLI in dev/, with inherited stdio for its QR code and keyboard commands. */
 export async function runExpo(
   expoArguments: string[],
   variables: Record<string, string>,

@@ -40,7 +40,12 @@ runLauncher(async (signal) => {
   const recordings = await writeDevBook(
     options.sample ? readSampleInputs() : loadAvailableInputs(),
   );
-  await serveRecordings(recordings, { host: LOOPBACK_HOST, port: MEDIA_PORT, signal });
+  await serveRecordings(recordings, {
+    host: LOOPBACK_HOST,
+    port: MEDIA_PORT,
+    watch: false,
+    signal,
+  });
   await exportApp(signal);
   await serveExport(signal);
 });
