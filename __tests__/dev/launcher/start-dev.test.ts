@@ -4,9 +4,9 @@ import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 import { sampleBook } from '@/__tests__/support/books';
 import {
-  createGlossaryFiles,
   createSourceConfig,
   type FileTree,
+  TABLE_FILES,
   writeFileTree,
 } from '@/__tests__/support/content-files';
 import { runScript } from '@/__tests__/support/run-script';
@@ -16,10 +16,10 @@ const MISSING_SOURCE = { BOOK_SOURCE_DIRECTORY: 'missing-source' };
 
 /** A project without the server's packages. With --help, Expo prints its usage and exits. */
 function createProject(files: FileTree = {}) {
-  const glossaryFiles = Object.entries(createGlossaryFiles([], []));
+  const tableFiles = Object.entries(TABLE_FILES);
   const workingDirectory = writeFileTree({
     'content/book.config.json': JSON.stringify(createSourceConfig()),
-    ...Object.fromEntries(glossaryFiles.map(([name, text]) => [`content/glossary/${name}`, text])),
+    ...Object.fromEntries(tableFiles.map(([name, text]) => [`content/${name}`, text])),
     ...files,
   });
   return {
