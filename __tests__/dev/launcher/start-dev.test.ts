@@ -4,6 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 import { sampleBook } from '@/__tests__/support/books';
 import {
+  createGlossaryFiles,
   createSourceConfig,
   type FileTree,
   TABLE_FILES,
@@ -16,10 +17,12 @@ const MISSING_SOURCE = { BOOK_SOURCE_DIRECTORY: 'missing-source' };
 
 /** A project without the server's packages. With --help, Expo prints its usage and exits. */
 function createProject(files: FileTree = {}) {
-  const tableFiles = Object.entries(TABLE_FILES);
+  const glossaryFiles = Object.entries(createGlossaryFiles([], []));
   const workingDirectory = writeFileTree({
     'content/book.config.json': JSON.stringify(createSourceConfig()),
-    ...Object.fromEntries(tableFiles.map(([name, text]) => [`content/${name}`, text])),
+    'content/poems/all.tsv': TABLE_FILES['poems/all.tsv'],
+    'content/paraphrases/all.tsv': TABLE_FILES['paraphrases/all.tsv'],
+    ...Object.fromEntries(glossaryFiles.map(([name, text]) => [`content/glossary/${name}`, text])),
     ...files,
   });
   return {
