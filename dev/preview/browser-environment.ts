@@ -3,12 +3,21 @@
  * some libraries read `I18nManager.isRTL` once, at import.
  */
 
-import { AccessibilityInfo, Appearance, BackHandler, I18nManager, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  BackHandler,
+  Dimensions,
+  I18nManager,
+  Platform,
+} from 'react-native';
+import { reportScrollDrags, suppressClickAfterLongPress } from './browser-touch';
 
 const STYLE_RULES = `
-  * { user-select: none; text-underline-offset: 0.45em; }
+  * { user-select: none; overflow-anchor: none; }
   input, textarea { user-select: text; outline: none; }
-  div:has(> input[role='switch']) > div:nth-child(2) { background-color: white !important; }
+  /* A native stack keeps the layout of a covered screen, and so its scroll position. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
@@ -36,11 +45,22 @@ function mapEscapeToBack(): void {
   });
 }
 
+/** `?fontScale=1.3` stands in for the system's text size. */
+function applyFontScale(): void {
+  const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+  Object.assign(Dimensions.get('window'), { fontScale });
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
+}
+
 if (Platform.OS === 'web') {
   applyRightToLeft();
   addStyleRules();
   mapEscapeToBack();
-  // react-native-web lacks these two.
+  applyFontScale();
+  suppressClickAfterLongPress();
+  reportScrollDrags();
+  // react-native-web lacks these.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
   Appearance.setColorScheme = () => {};
 }
