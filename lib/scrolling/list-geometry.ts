@@ -1,0 +1,35 @@
+import type { ScrollTarget } from './scroll-controller';
+
+/** In content coordinates. A row that was never rendered has estimated bounds. */
+export interface RowBounds {
+  top: number;
+  bottom: number;
+}
+
+/** The measurements of a list at one moment. */
+export interface ListGeometry {
+  offset: number;
+  maxOffset: number;
+  viewportHeight: number;
+  rowCount: number;
+  getRowBounds(index: number): RowBounds;
+}
+
+export function getTargetOffset(geometry: ListGeometry, target: ScrollTarget): number {
+  const offset = geometry.getRowBounds(target.index).top - target.topMargin;
+  return Math.max(0, Math.min(offset, geometry.maxOffset));
+}
+
+/**
+ * Returns the target that moves the row at `index` least while it fits in the viewport's first
+ * `visibleHeight`. A taller row shows its top.
+ */
+export function getRevealTarget(
+  geometry: ListGeometry,
+  index: number,
+  visibleHeight: number,
+): ScrollTarget {
+  const { top, bottom } = geometry.getRowBounds(index);
+  const maxTopMargin = visibleHeight - (bottom - top);
+  return { index, topMargin: Math.max(0, Math.min(top - geometry.offset, maxTopMargin)) };
+}
