@@ -1,17 +1,27 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BOOK_FONTS } from '@/theme/fonts';
-import { createBookStyle, type FontStyle } from '@/theme/typography';
+import { createBookStyle, createRunStyle, type FontStyle, type RunStyle } from '@/theme/typography';
 import { useUserData } from './UserDataContext';
 import { useRequiredContext } from './use-required-context';
 
 /** Text that has the full width is larger than a hemistich in its column. */
 const FULL_WIDTH_SCALE = 1.3;
+const SMALL_MEANING_SCALE = 1.1;
 const LIST_HEADWORD_SCALE = 1.5;
 const HEADWORD_SIZE_INCREMENT = 18;
 
 /** The styles of the book's own text, from the font settings. */
-type BookFonts = Record<'verse' | 'quote' | 'headword' | 'listHeadword' | 'meaning', FontStyle>;
+interface BookFonts {
+  verse: FontStyle;
+  quote: FontStyle;
+  headword: FontStyle;
+  listHeadword: FontStyle;
+  meaning: FontStyle;
+  smallMeaning: FontStyle;
+  verseRun: RunStyle;
+  largeVerseRun: RunStyle;
+}
 
 const BookFontsContext = createContext<BookFonts | null>(null);
 
@@ -26,6 +36,9 @@ export function BookFontsProvider({ children }: PropsWithChildren): ReactNode {
     headword: createBookStyle(verseFont, fontSize + HEADWORD_SIZE_INCREMENT),
     listHeadword: createBookStyle(verseFont, fontSize * LIST_HEADWORD_SCALE),
     meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
+    smallMeaning: createBookStyle(meaningFont, fontSize * SMALL_MEANING_SCALE),
+    verseRun: createRunStyle(verseFont, fontSize),
+    largeVerseRun: createRunStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
   };
   return <BookFontsContext value={bookFonts}>{children}</BookFontsContext>;
 }

@@ -1,9 +1,16 @@
 import { useStore } from 'zustand';
 import { useBook } from '@/contexts/BookContext';
 import { useEntitlement } from '@/contexts/EntitlementContext';
+import { useProgress } from '@/contexts/ProgressContext';
 import { useUserData } from '@/contexts/UserDataContext';
-import { getVisibleCouplet, isPoemAccessible, type VisibleCouplet } from '@/lib/access/access';
+import {
+  getVisibleCouplet,
+  isPoemAccessible,
+  isSectionAccessible,
+  type VisibleCouplet,
+} from '@/lib/access/access';
 import type { Couplet } from '@/lib/book/book-package';
+import { findLatestUnfinished } from '@/lib/progress/poem-progress';
 import { type ReadingPosition, reconcilePosition } from '@/lib/reading/reading-position';
 
 export function useIsPoemLocked(poemId: string): boolean {
@@ -20,4 +27,15 @@ export function useResumePosition(): ReadingPosition | null {
   const entitlement = useEntitlement();
   const position = reconcilePosition(book, useStore(useUserData().position));
   return position && isPoemAccessible(book, position.poemId, entitlement) ? position : null;
+}
+
+/** Returns the position in the accessible poem that was left unfinished most recently. */
+export function useUnfinishedPosition(): ReadingPosition | null {
+  const book = useBook();
+  const entitlement = useEntitlement();
+  const poemIds = book.sections
+    .filter((section) => isSectionAccessible(section, entitlement))
+    .flatMap((section) => section.poemIds);
+  const record = useProgress((records) => findLatestUnfinished(records, poemIds));
+  return reconcilePosition(book, record ?? null);
 }

@@ -6,5 +6,7 @@ import { useSetting } from './use-setting';
 export function useCoupletLayout(): CoupletLayout {
   const { width, fontScale } = useWindowDimensions();
   const [fontSize] = useSetting('fontSize');
+  const [showMeanings] = useSetting('showMeanings');
+  if (showMeanings) return 'withMeanings';
   return getCoupletLayout(Math.min(width, SIZE.maxContentWidth), fontSize * fontScale);
 }

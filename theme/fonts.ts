@@ -32,8 +32,10 @@ export interface BookFont {
   scale: number;
   /** In em. A smaller value clips ascenders and vowel marks. */
   lineHeight: number;
-  /** In em, for glyphs that overhang the line's ends. */
-  sidePadding?: number;
+  /** In em. */
+  spaceWidth: number;
+  /** In em, for a font whose glyphs extend far beyond the line's top and ends. */
+  overhang?: { top: number; side: number };
 }
 
 export const NASTALIQ_FONT = {
@@ -41,17 +43,36 @@ export const NASTALIQ_FONT = {
   family: 'NotoNastaliqUrdu_400Regular',
   scale: 0.91,
   lineHeight: 2.8,
-  sidePadding: 0.4,
+  spaceWidth: 0.132,
+  overhang: { top: 0.75, side: 0.39 },
 } as const satisfies BookFont;
 
 /** Settings store indexes into this table, so its order is fixed. */
 export const BOOK_FONTS = [
-  { id: 'parastoo', family: 'Parastoo_400Regular', scale: 1, lineHeight: 1.7 },
-  { id: 'amiri', family: 'Amiri_400Regular', scale: 0.86, lineHeight: 2 },
-  { id: 'naskh', family: 'NotoNaskhArabic_400Regular', scale: 0.85, lineHeight: 2 },
+  { id: 'parastoo', family: 'Parastoo_400Regular', scale: 1, lineHeight: 1.7, spaceWidth: 0.213 },
+  { id: 'amiri', family: 'Amiri_400Regular', scale: 0.86, lineHeight: 2, spaceWidth: 0.292 },
+  {
+    id: 'naskh',
+    family: 'NotoNaskhArabic_400Regular',
+    scale: 0.85,
+    lineHeight: 2,
+    spaceWidth: 0.221,
+  },
   NASTALIQ_FONT,
-  { id: 'scheherazade', family: 'ScheherazadeNew_400Regular', scale: 0.82, lineHeight: 2.1 },
-  { id: 'lateef', family: 'Lateef_400Regular', scale: 1.24, lineHeight: 1.45 },
-  { id: 'vazirmatn', family: 'Vazirmatn_400Regular', scale: 0.77, lineHeight: 1.8 },
-  { id: 'estedad', family: 'Estedad_400Regular', scale: 0.76, lineHeight: 1.85 },
+  {
+    id: 'scheherazade',
+    family: 'ScheherazadeNew_400Regular',
+    scale: 0.82,
+    lineHeight: 2.1,
+    spaceWidth: 0.269,
+  },
+  { id: 'lateef', family: 'Lateef_400Regular', scale: 1.24, lineHeight: 1.45, spaceWidth: 0.151 },
+  {
+    id: 'vazirmatn',
+    family: 'Vazirmatn_400Regular',
+    scale: 0.77,
+    lineHeight: 1.8,
+    spaceWidth: 0.269,
+  },
+  { id: 'estedad', family: 'Estedad_400Regular', scale: 0.76, lineHeight: 1.85, spaceWidth: 0.195 },
 ] as const satisfies readonly BookFont[];

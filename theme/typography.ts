@@ -4,7 +4,15 @@ export interface FontStyle {
   fontFamily: FontFamily;
   fontSize: number;
   lineHeight: number;
-  paddingHorizontal?: number;
+  paddingTop: number;
+  /** No-break spaces at each end of the text. Android does not draw in a Text's side padding. */
+  paddingSpaceCount: number;
+}
+
+/** The style of a part of a line that is a Text of its own. */
+export interface RunStyle {
+  font: FontStyle;
+  spaceWidth: number;
 }
 
 export const TEXT_VARIANTS = {
@@ -14,6 +22,7 @@ export const TEXT_VARIANTS = {
   label: createInterfaceStyle('Vazirmatn_500Medium', 14),
   body: createInterfaceStyle('Vazirmatn_400Regular', 16),
   bodyStrong: createInterfaceStyle('Vazirmatn_500Medium', 16),
+  bodyBold: createInterfaceStyle('Vazirmatn_700Bold', 16),
   title: createInterfaceStyle('Vazirmatn_700Bold', 18),
   headline: createInterfaceStyle('Vazirmatn_700Bold', 20),
   display: createInterfaceStyle('Vazirmatn_700Bold', 24),
@@ -26,22 +35,26 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** Returns the style of `font` at the nominal `size`, before the font's own scale. */
 export function createBookStyle(font: BookFont, size: number): FontStyle {
   const fontSize = size * font.scale;
+  const { top = 0, side = 0 } = font.overhang ?? {};
   return {
     fontFamily: font.family,
     fontSize,
     lineHeight: Math.ceil(fontSize * font.lineHeight),
-    paddingHorizontal: fontSize * (font.sidePadding ?? 0),
+    paddingTop: Math.ceil(fontSize * top),
+    paddingSpaceCount: Math.ceil(side / font.spaceWidth),
   };
 }
 
-export function scaleFontStyle(style: FontStyle, fontScale: number): FontStyle {
+/** In every font, some glyphs overhang their word by a fraction of a space. */
+export function createRunStyle(font: BookFont, size: number): RunStyle {
+  const style = createBookStyle(font, size);
   return {
-    ...style,
-    fontSize: style.fontSize * fontScale,
-    lineHeight: style.lineHeight * fontScale,
+    font: { ...style, paddingSpaceCount: Math.max(1, style.paddingSpaceCount) },
+    spaceWidth: style.fontSize * font.spaceWidth,
   };
 }
 
 function createInterfaceStyle(fontFamily: FontFamily, fontSize: number): FontStyle {
-  return { fontFamily, fontSize, lineHeight: Math.round(fontSize * 1.6) };
+  const lineHeight = Math.round(fontSize * 1.6);
+  return { fontFamily, fontSize, lineHeight, paddingTop: 0, paddingSpaceCount: 0 };
 }

@@ -1,113 +1,118 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTestBook } from '@/__tests__/support/books';
-import { pressAndroidBack, renderApp, restartApp } from '@/__tests__/support/render-app';
+import { readStoredValue, renderApp, restartApp } from '@/__tests__/support/render-app';
+import { book, freePoem, getCouplet } from '@/__tests__/support/sample-content';
 import {
-  book,
-  freePoem,
-  freeSection,
-  getCouplet,
-  shortPoem,
-} from '@/__tests__/support/sample-content';
-import {
-  completePurchase,
+  getBackgroundColor,
   getCoupletRow,
   getGlossedWord,
   openPoem,
   pressButton,
-  pressElement,
-  queryButton,
-  queryUnlockTitle,
+  scrollList,
+  selectRange,
 } from '@/__tests__/support/screen';
-import { createPosition } from '@/__tests__/support/stored-data';
+import {
+  createPosition,
+  createRangeFavorite,
+  createSettings,
+  type StoredData,
+} from '@/__tests__/support/stored-data';
 import { t } from '@/locales/i18n';
+import { THEMES } from '@/theme/tokens';
 
-describe('word sheet', () => {
-  test.each([
-    [0, 'malek-king'],
-    [1, 'molk-kingdom'],
-  ])('shows the sense of occurrence %i of a repeated word', async (wordIndex, expectedGlossId) => {
-    await renderApp({ storedData: { position: createPosition(freePoem, 34) } });
-    await pressButton(t('home.continueReading'));
+const couplet = getCouplet(freePoem, 1);
 
-    await pressElement(within(getCoupletRow(34)).getAllByText(/^م\p{M}?ل\p{M}?ک$/u)[wordIndex]);
-
-    expect(screen.getByText(book.getGlossEntry(expectedGlossId).meaning)).toBeOnTheScreen();
-  });
-
-  test('Android Back closes the sheet and stays in the Reader', async () => {
-    await renderApp();
-    await openPoem(freePoem);
-    await pressElement(getGlossedWord(freePoem, 1));
-
-    await pressAndroidBack();
-
-    expect(queryButton(t('reader.openInGlossary'))).toBeNull();
-    expect(getCoupletRow(1)).toBeOnTheScreen();
-  });
-});
-
-describe('Next and Previous', () => {
-  const lastPrefacePoem = book.getPoem('p102');
-  const lastFreePoem = book.getPoem('p106');
-
-  beforeEach(() => renderApp());
-
-  test('Next crosses a section boundary', async () => {
-    await openPoem(lastPrefacePoem);
-
-    await pressButton(t('reader.nextPoem'));
-
-    expect(screen.getByText(getCouplet(freePoem, 0).second)).toBeOnTheScreen();
-  });
-
-  test('Previous crosses a section boundary', async () => {
-    await openPoem(freePoem);
-
-    await pressButton(t('reader.previousPoem'));
-
-    expect(screen.getByText(getCouplet(lastPrefacePoem, 0).second)).toBeOnTheScreen();
-  });
-
-  test('Next replaces the current screen', async () => {
-    await openPoem(shortPoem);
-    await pressButton(t('reader.nextPoem'));
-
-    await pressButton(t('common.back'));
-
-    expect(screen.getByRole('heading', { name: freeSection.title })).toBeOnTheScreen();
-  });
-
-  test('Next leads to Unlock at a locked section', async () => {
-    await openPoem(lastFreePoem);
-
-    await pressButton(t('reader.nextPoem'));
-
-    expect(queryUnlockTitle()).toBeOnTheScreen();
-  });
-
-  test('a purchase from that Unlock continues to the next poem', async () => {
-    await openPoem(lastFreePoem);
-    await pressButton(t('reader.nextPoem'));
-
-    await completePurchase();
-
-    expect(screen.getByText(book.getCouplet('p107-0').second)).toBeOnTheScreen();
-  });
-
-  test('closing that Unlock returns to the poem', async () => {
-    await openPoem(lastFreePoem);
-    await pressButton(t('reader.nextPoem'));
-
-    await pressButton(t('common.close'));
-
-    expect(screen.getByText(getCouplet(lastFreePoem, 0).second)).toBeOnTheScreen();
-  });
-});
-
-test('the hint is shown only for the first poem opened', async () => {
-  await renderApp();
+async function openFreePoem(storedData?: StoredData) {
+  await renderApp({ storedData });
   await openPoem(freePoem);
+}
+
+test.each(['name', 'title', 'summary'])(
+  "the poem's %s is above its first couplet",
+  async (field) => {
+    await openFreePoem();
+
+    expect(screen.getByText(freePoem[field])).toBeOnTheScreen();
+  },
+);
+
+test("the header repeats the poem's name once its heading has scrolled away", async () => {
+  await openFreePoem();
+
+  await scrollList(getCoupletRow(0), 2);
+
+  expect(screen.getAllByRole('heading', { name: freePoem.name })).toHaveLength(2);
+});
+
+describe('the meanings setting', () => {
+  beforeEach(() => openFreePoem());
+
+  test('is off by default', () => {
+    expect(screen.queryByText(couplet.paraphrase)).toBeNull();
+  });
+
+  test('shows the paraphrase under a couplet', async () => {
+    await pressButton(t('reader.meanings'));
+
+    expect(screen.getByText(couplet.paraphrase)).toBeOnTheScreen();
+  });
+
+  test('shows the word meanings under a couplet', async () => {
+    const [{ formMeaning, glossId }] = couplet.wordRefs;
+    const meaning = formMeaning ?? book.getGlossEntry(glossId).meaning;
+
+    await pressButton(t('reader.meanings'));
+
+    expect(screen.getByText(`: ${meaning}`, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('is stored', async () => {
+    await pressButton(t('reader.meanings'));
+
+    expect(await readStoredValue('settings')).toMatchObject({ showMeanings: true });
+  });
+});
+
+test('a glossed word has no text decoration, which Android draws through the letters', async () => {
+  await openFreePoem();
+
+  expect(getGlossedWord(freePoem, 1)).not.toHaveStyle({ textDecorationLine: 'underline' });
+});
+
+describe('a word in Nastaliq', () => {
+  beforeEach(() => openFreePoem({ settings: createSettings({ verseFont: 3, fontSize: 20 }) }));
+
+  test('has three no-break spaces at each end, inside the drawing area and the hit test', () => {
+    expect(getGlossedWord(freePoem, 1).children.join('')).toMatch(/^\u00a0{3}\S.*\S\u00a0{3}$/);
+  });
+
+  test('has room for a letter that rises 0.72 em above the line', () => {
+    expect(getGlossedWord(freePoem, 1)).toHaveStyle({ fontSize: 18.2, paddingTop: 14 });
+  });
+});
+
+test('a favorite couplet keeps its number', async () => {
+  await openFreePoem({ favorites: [createRangeFavorite(freePoem, 2)] });
+
+  expect(getCoupletRow(2)).toHaveTextContent(/۳/);
+});
+
+test('a selected couplet has its own color', async () => {
+  await openFreePoem();
+
+  await selectRange(2);
+
+  expect(getBackgroundColor(getCoupletRow(2))).toBe(THEMES.day.colors.selection);
+});
+
+test('the first poem that is opened shows the hint', async () => {
+  await openFreePoem();
+
   expect(screen.getByText(t('reader.hint'))).toBeOnTheScreen();
+});
+
+test('the hint is not shown again after a restart', async () => {
+  await openFreePoem();
 
   await restartApp();
   await openPoem(freePoem);

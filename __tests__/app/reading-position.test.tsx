@@ -6,81 +6,99 @@ import {
 } from '@/__tests__/support/render-app';
 import { freePoem, lockedPoem, shortPoem } from '@/__tests__/support/sample-content';
 import {
+  emitScroll,
   getButton,
   getCoupletRow,
   openPoem,
   pressButton,
+  pressElement,
   queryButton,
   scrollList,
 } from '@/__tests__/support/screen';
 import { createPosition } from '@/__tests__/support/stored-data';
-import { POSITION_SAVE_DELAY_MS } from '@/lib/reading/position-tracker';
 import { t } from '@/locales/i18n';
-
-async function scrollFreePoem(coupletIndex: number) {
-  await renderApp();
-  await openPoem(freePoem);
-  await scrollList(getCoupletRow(0), coupletIndex);
-}
 
 async function readStoredIndex() {
   return (await readStoredValue('position')).coupletIndex;
 }
 
-test('scrolling saves the position only after 1 s of idle time', async () => {
-  await scrollFreePoem(7);
+async function waitForStoredIndex() {
+  await advanceTimers(1000);
+  return readStoredIndex();
+}
 
-  await advanceTimers(900);
-  expect(await readStoredIndex()).toBe(0);
-  await advanceTimers(100);
+describe('in an open poem', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openPoem(freePoem);
+  });
 
-  expect(await readStoredIndex()).toBe(7);
-});
+  test('a scroll is saved after 1 s of idle time', async () => {
+    await scrollList(getCoupletRow(0), 7);
 
-test('the position skips a row that is less than half visible', async () => {
-  await scrollFreePoem(7.6);
+    expect(await waitForStoredIndex()).toBe(7);
+  });
 
-  await advanceTimers(POSITION_SAVE_DELAY_MS);
+  test('nothing is saved while scrolls follow each other within 1 s', async () => {
+    await scrollList(getCoupletRow(0), 3);
+    await advanceTimers(800);
+    await scrollList(getCoupletRow(3), 7);
+    await advanceTimers(800);
 
-  expect(await readStoredIndex()).toBe(8);
-});
+    expect(await readStoredIndex()).toBe(0);
+  });
 
-test('leaving the Reader saves the position at once', async () => {
-  await scrollFreePoem(7);
+  test('a scroll without a drag, as by a screen reader, is saved', async () => {
+    await emitScroll(getCoupletRow(0), 7);
 
-  await pressButton(t('common.back'));
+    expect(await waitForStoredIndex()).toBe(7);
+  });
 
-  expect(await readStoredIndex()).toBe(7);
-});
+  test('a scroll to the end saves the last couplet', async () => {
+    await emitScroll(getCoupletRow(0), 30, 0);
 
-test('going to the background saves the position at once', async () => {
-  await scrollFreePoem(7);
+    expect(await waitForStoredIndex()).toBe(35);
+  });
 
-  await setAppState('background');
+  test("opening a couplet's sheet saves that couplet, not the top row", async () => {
+    await pressElement(getCoupletRow(8));
+    await emitScroll(getCoupletRow(8), 3);
 
-  expect(await readStoredIndex()).toBe(7);
-});
+    expect(await waitForStoredIndex()).toBe(8);
+  });
 
-test('a poem change overwrites a pending position of the previous poem', async () => {
-  await scrollFreePoem(7);
+  test.each([
+    ['leaving the Reader', () => pressButton(t('common.back'))],
+    ['going to the background', () => setAppState('background')],
+  ])('%s saves the position at once', async (_title, performAction) => {
+    await scrollList(getCoupletRow(0), 7);
 
-  await pressButton(t('reader.nextPoem'));
-  await advanceTimers(POSITION_SAVE_DELAY_MS);
+    await performAction();
 
-  expect(await readStoredValue('position')).toMatchObject({
-    poemId: shortPoem.id,
-    coupletIndex: 0,
+    expect(await readStoredIndex()).toBe(7);
+  });
+
+  test('a poem change overwrites a pending position of the previous poem', async () => {
+    await scrollList(getCoupletRow(0), 7);
+
+    await pressButton(t('reader.nextPoem'));
+    await advanceTimers(1000);
+
+    expect(await readStoredValue('position')).toMatchObject({
+      poemId: shortPoem.id,
+      coupletIndex: 0,
+    });
   });
 });
 
-test('a scroll event during the restore does not overwrite the position with 0', async () => {
-  await renderApp({ storedData: { position: createPosition(freePoem, 35) } });
+test('a late scroll event of the restore does not overwrite the position', async () => {
+  await renderApp({ storedData: { position: createPosition(freePoem, 20) } });
   await pressButton(t('home.continueReading'));
+  await advanceTimers(2000);
 
-  await scrollList(getCoupletRow(35), 0);
-  await advanceTimers(POSITION_SAVE_DELAY_MS);
+  await emitScroll(getCoupletRow(20), 18);
 
-  expect(await readStoredIndex()).toBe(35);
+  expect(await waitForStoredIndex()).toBe(20);
 });
 
 test.each([
@@ -96,12 +114,4 @@ test('a position past the end of a shortened poem is clamped to its last couplet
   await renderApp({ storedData: { position: createPosition(shortPoem, 40) } });
 
   expect(getButton(t('home.continueReading'))).toHaveTextContent(/بیت ۵/);
-});
-
-test('opening the poem last read from its section keeps the position', async () => {
-  await renderApp({ storedData: { position: createPosition(freePoem, 20) } });
-
-  await openPoem(freePoem);
-
-  expect(await readStoredIndex()).toBe(20);
 });

@@ -5,7 +5,7 @@ import {
   dispatchEvent,
   getCoupletRow,
   getGlossedWord,
-  listHighlightedCouplets,
+  listSelectedCouplets,
   openPoem,
   pressButton,
   pressElement,
@@ -40,7 +40,7 @@ test.each([
 ])('a tap %s the long-pressed couplet sets the range', async (_side, anchorIndex, otherIndex) => {
   await selectRange(anchorIndex, otherIndex);
 
-  expect(listHighlightedCouplets()).toEqual(['بیت ۳', 'بیت ۴', 'بیت ۵']);
+  expect(listSelectedCouplets()).toEqual(['بیت ۳', 'بیت ۴', 'بیت ۵']);
 });
 
 test('a long press on an underlined word starts a selection', async () => {

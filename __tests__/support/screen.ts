@@ -51,12 +51,19 @@ export function runAccessibilityAction(element: ReactTestInstance, label: string
   return dispatchEvent(element, 'accessibilityAction', { nativeEvent: { actionName: name } });
 }
 
-/** Scrolls the list that contains `row`, so that the row at `rowIndex` is at its top. */
-export function scrollList(row: ReactTestInstance, rowIndex: number) {
+/** Drags the list that contains `row`, so that the row at `rowIndex` is at its top. */
+export async function scrollList(row: ReactTestInstance, rowIndex: number) {
+  fireEvent(row, 'scrollBeginDrag');
+  await emitScroll(row, rowIndex);
+}
+
+/** Emits only the native list's scroll event. `remainingHeight` is how much further it can scroll. */
+export function emitScroll(row: ReactTestInstance, rowIndex: number, remainingHeight = 10_000) {
+  const y = rowIndex * ROW_HEIGHT;
   return dispatchEvent(row, 'scroll', {
     nativeEvent: {
-      contentOffset: { x: 0, y: rowIndex * ROW_HEIGHT },
-      contentSize: { ...LIST_SIZE, height: rowIndex * ROW_HEIGHT + 2 * LIST_SIZE.height },
+      contentOffset: { x: 0, y },
+      contentSize: { ...LIST_SIZE, height: y + LIST_SIZE.height + remainingHeight },
       layoutMeasurement: LIST_SIZE,
     },
   });
@@ -73,15 +80,22 @@ export function getCoupletRow(coupletIndex: number) {
   });
 }
 
+export function getBackgroundColor(element: ReactTestInstance): string {
+  return (
+    StyleSheet.flatten(element.props.style)?.backgroundColor ?? getBackgroundColor(element.parent)
+  );
+}
+
 /** Returns the number labels of the highlighted rows, such as «بیت ۳». */
-export function listHighlightedCouplets() {
+export function listHighlightedCouplets(color = THEMES.day.colors.highlight) {
   return screen
     .getAllByRole('listitem')
-    .filter(
-      (row) =>
-        StyleSheet.flatten(row.props.style).backgroundColor === HIGHLIGHT_STYLE.backgroundColor,
-    )
+    .filter((row) => getBackgroundColor(row) === color)
     .map((row) => row.props.accessibilityLabel.split('،')[0].replace(/\s/g, ' '));
+}
+
+export function listSelectedCouplets() {
+  return listHighlightedCouplets(THEMES.day.colors.selection);
 }
 
 export function getGlossedWord(poem: Poem, coupletIndex: number) {

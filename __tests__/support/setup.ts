@@ -33,7 +33,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
-// The library's mock never calls onClose.
+// The library's mock never calls onClose, like a real sheet that has not opened yet.
 jest.mock('@gorhom/bottom-sheet', () => {
   const library = jest.requireActual('@gorhom/bottom-sheet/mock');
   class BottomSheet extends library.default {

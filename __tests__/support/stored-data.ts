@@ -33,3 +33,11 @@ export function createPosition(poem: Poem, coupletIndex: number) {
 export function createSettings(overrides: Partial<Settings>) {
   return { ...DEFAULT_SETTINGS, ...overrides };
 }
+
+export function createProgress(poem: Poem, coupletIndex: number) {
+  return { ...createPosition(poem, coupletIndex), isFinished: false };
+}
+
+export function createFinishedProgress(poem: Poem) {
+  return { ...createPosition(poem, poem.coupletIds.length - 1), isFinished: true };
+}

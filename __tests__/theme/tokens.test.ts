@@ -1,6 +1,13 @@
 import { THEMES } from '@/theme/tokens';
 
-const SURFACES = ['background', 'surface', 'surfaceRaised', 'surfaceMuted', 'highlight'];
+const SURFACES = [
+  'background',
+  'surface',
+  'surfaceRaised',
+  'surfaceMuted',
+  'highlight',
+  'selection',
+];
 const TEXT_COLORS = ['text', 'textMuted', 'textSubtle', 'accentText', 'success', 'danger'];
 const TEXT_PAIRS = [
   ...TEXT_COLORS.flatMap((color) => SURFACES.map((surface) => [color, surface])),

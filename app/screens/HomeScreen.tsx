@@ -10,6 +10,8 @@ import { Heading } from '@/components/ui/Heading';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useBook } from '@/contexts/BookContext';
+import { useProgress } from '@/contexts/ProgressContext';
+import { countFinishedPoems } from '@/lib/progress/poem-progress';
 import { t } from '@/locales/i18n';
 
 const HEADER_LINKS = [
@@ -21,8 +23,13 @@ const HEADER_LINKS = [
 ] as const;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
-  const { title, sections, couplets } = useBook();
-  const summary = t('home.summary', { chapters: sections.length - 1, couplets: couplets.length });
+  const { title, sections, poems, couplets } = useBook();
+  const poemIds = poems.map((poem) => poem.id);
+  const finishedCount = useProgress((records) => countFinishedPoems(records, poemIds));
+  const summary =
+    finishedCount > 0
+      ? t('home.progress', { finished: finishedCount, total: poems.length })
+      : t('home.summary', { chapters: sections.length - 1, couplets: couplets.length });
   return (
     <Screen
       header={

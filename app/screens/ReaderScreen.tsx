@@ -6,13 +6,10 @@ import { useBook } from '@/contexts/BookContext';
 
 export function ReaderScreen({ route }: ScreenProps<'Reader'>): ReactNode {
   const book = useBook();
-  const { poemId, coupletIndex, lookup } = route.params;
-  const range = lookup?.range ?? null;
-  const initialIndex = lookup ? (range?.fromIndex ?? 0) : coupletIndex;
-  const poem = book.getPoem(poemId);
+  const poem = book.getPoem(route.params.poemId);
   return (
-    <AccessGate key={poemId} section={book.getSection(poem.sectionId)} poem={poem}>
-      <Reader poem={poem} initialIndex={initialIndex} initialRange={range} />
+    <AccessGate key={poem.id} section={book.getSection(poem.sectionId)} poem={poem}>
+      <Reader poem={poem} visit={route.params} />
     </AccessGate>
   );
 }

@@ -1,24 +1,22 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/routes';
 import { Screen } from '@/components/layout/Screen';
-import { PoemRow } from '@/components/section/PoemRow';
+import { PoemList } from '@/components/section/PoemList';
 import { Header } from '@/components/ui/Header';
-import { List } from '@/components/ui/List';
 import { AccessGate } from '@/components/unlock/AccessGate';
 import { useBook } from '@/contexts/BookContext';
+import { useProgress } from '@/contexts/ProgressContext';
 import { formatSectionDetail } from '@/lib/book/book-labels';
+import { countFinishedPoems } from '@/lib/progress/poem-progress';
 
 export function SectionScreen({ route }: ScreenProps<'Section'>): ReactNode {
-  const book = useBook();
-  const section = book.getSection(route.params.sectionId);
+  const section = useBook().getSection(route.params.sectionId);
+  const finishedCount = useProgress((records) => countFinishedPoems(records, section.poemIds));
+  const subtitle = formatSectionDetail(section, finishedCount);
   return (
     <AccessGate section={section}>
-      <Screen header={<Header title={section.title} subtitle={formatSectionDetail(section)} />}>
-        <List
-          data={section.poemIds.map(book.getPoem)}
-          keyExtractor={(poem) => poem.id}
-          renderItem={({ item: poem }) => <PoemRow poem={poem} />}
-        />
+      <Screen header={<Header title={section.title} subtitle={subtitle} />}>
+        <PoemList section={section} />
       </Screen>
     </AccessGate>
   );

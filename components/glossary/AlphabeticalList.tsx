@@ -1,9 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBook } from '@/contexts/BookContext';
+import { useListScroll } from '@/hooks/use-list-scroll';
 import {
   type GlossaryRow,
+  groupSenses,
   insertLetterHeadings,
   isLetterHeading,
 } from '@/lib/glossary/letter-rows';
@@ -12,40 +13,25 @@ import { LetterStrip } from './LetterStrip';
 
 export function AlphabeticalList(): ReactNode {
   const { glossEntries } = useBook();
-  const listRef = useRef<FlashListRef<GlossaryRow>>(null);
   const [currentLetter, setCurrentLetter] = useState(glossEntries[0]?.letter ?? '');
-  // scrollToIndex misses its target among thousands of unmeasured rows, so a jump mounts a new list.
+  // FlashList updates the offsets of only the next 250 rows, so a jump mounts a new list.
   const [jump, setJump] = useState({ key: 0, rowIndex: 0 });
   // A fast drag skips the lists of the letters that it passes.
   const deferredJump = useDeferredValue(jump);
-  const rows = insertLetterHeadings(glossEntries);
+  const rows = insertLetterHeadings(groupSenses(glossEntries));
 
   function jumpToLetter(letter: string): void {
     setCurrentLetter(letter);
     setJump(({ key }) => ({ key: key + 1, rowIndex: rows.indexOf(letter) }));
   }
 
-  /** A letter stays current while any of its rows is visible: the last ones cannot reach the top. */
-  function updateCurrentLetter(): void {
-    if (!listRef.current) return;
-    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-    const visibleLetters = rows
-      .slice(startIndex, endIndex + 1)
-      .map((row) => (isLetterHeading(row) ? row : row.letter));
-    setCurrentLetter((letter) =>
-      visibleLetters.includes(letter) ? letter : (visibleLetters[0] ?? letter),
-    );
-  }
-
   return (
     <View style={styles.container}>
-      <EntryList
+      <LetterList
         key={deferredJump.key}
-        ref={listRef}
         rows={rows}
-        initialScrollIndex={deferredJump.rowIndex}
-        maintainsScrollPosition
-        onScroll={updateCurrentLetter}
+        initialIndex={deferredJump.rowIndex}
+        onLetterChange={setCurrentLetter}
       />
       <LetterStrip
         letters={rows.filter(isLetterHeading)}
@@ -54,6 +40,26 @@ export function AlphabeticalList(): ReactNode {
       />
     </View>
   );
+}
+
+interface LetterListProps {
+  rows: GlossaryRow[];
+  initialIndex: number;
+  /** Called with the letter of the top row when the user scrolls. */
+  onLetterChange(letter: string): void;
+}
+
+function LetterList({ rows, initialIndex, onLetterChange }: LetterListProps): ReactNode {
+  const list = useListScroll<GlossaryRow>({ index: initialIndex, topMargin: 0 });
+
+  const handleUserScroll = useEffectEvent(() => {
+    const row = rows[list.getTopIndex()];
+    if (row) onLetterChange(isLetterHeading(row) ? row : row[0].letter);
+  });
+
+  useEffect(() => list.subscribe((source) => source === 'user' && handleUserScroll()), [list]);
+
+  return <EntryList {...list.listProps} rows={rows} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { type GlossaryRow, isLetterHeading } from '@/lib/glossary/letter-rows';
 import { SPACING } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
+import { SenseGroupRow } from './SenseGroupRow';
 
 interface EntryListProps extends Omit<ListProps<GlossaryRow>, 'data' | 'renderItem'> {
   rows: GlossaryRow[];
@@ -17,8 +18,7 @@ export function EntryList({ rows, query, ...listProps }: EntryListProps): ReactN
   return (
     <List
       data={rows}
-      keyExtractor={(row) => (isLetterHeading(row) ? row : row.id)}
-      getItemType={(row) => typeof row}
+      keyExtractor={(row) => (isLetterHeading(row) ? row : row[0].id)}
       renderItem={({ item: row }) =>
         isLetterHeading(row) ? (
           <AppText role="heading" variant="title" color="accentText" style={styles.heading}>
@@ -26,7 +26,11 @@ export function EntryList({ rows, query, ...listProps }: EntryListProps): ReactN
           </AppText>
         ) : (
           <View style={styles.entry}>
-            <EntryRow entry={row} query={query} />
+            {row.length === 1 ? (
+              <EntryRow entry={row[0]} query={query} />
+            ) : (
+              <SenseGroupRow senses={row} query={query} />
+            )}
           </View>
         )
       }

@@ -5,7 +5,7 @@ import { ScrollPage } from '@/components/ui/ScrollPage';
 import { useBook } from '@/contexts/BookContext';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 import { filterGlossEntries } from '@/lib/glossary/filter-entries';
-import type { GlossaryRow } from '@/lib/glossary/letter-rows';
+import { type GlossaryRow, groupSenses } from '@/lib/glossary/letter-rows';
 import { t } from '@/locales/i18n';
 import { EntryList } from './EntryList';
 
@@ -18,7 +18,8 @@ export function FilteredList({ query, onClear }: FilteredListProps): ReactNode {
   const { glossEntries } = useBook();
   const listRef = useScrollReset<GlossaryRow>(query);
   const entries = filterGlossEntries(glossEntries, query);
-  if (entries.length > 0) return <EntryList ref={listRef} rows={entries} query={query} />;
+  if (entries.length > 0)
+    return <EntryList ref={listRef} rows={groupSenses(entries)} query={query} />;
   return (
     <ScrollPage>
       <EmptyState

@@ -25,26 +25,29 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
   const letterHeight = height / letters.length;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, letterHeight * 0.75));
 
-  function selectIndex(letterIndex: number): void {
-    const letter = letters[Math.min(Math.max(letterIndex, 0), letters.length - 1)];
-    if (letter !== undefined) onSelect(letter);
+  function getLetter(letterIndex: number): string {
+    return letters[Math.min(Math.max(letterIndex, 0), letters.length - 1)] ?? currentLetter;
+  }
+
+  function handleDrag({ y }: { y: number }): void {
+    const letter = getLetter(Math.floor(y / letterHeight));
+    if (letter !== currentLetter) onSelect(letter);
   }
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(({ y }) => selectIndex(Math.floor(y / letterHeight)))
-    .onUpdate(({ y }) => {
-      const letterIndex = Math.floor(y / letterHeight);
-      if (letters[letterIndex] !== currentLetter) selectIndex(letterIndex);
-    });
+    .onBegin(({ y }) => onSelect(getLetter(Math.floor(y / letterHeight))))
+    .onUpdate(handleDrag)
+    // A fast drag can end beyond its last update.
+    .onEnd(handleDrag);
 
   return (
     <GestureDetector gesture={gesture}>
       <Adjustable
         label={t('glossary.letterIndex')}
         valueText={currentLetter}
-        onAdjust={(step) => selectIndex(letters.indexOf(currentLetter) + step)}
+        onAdjust={(step) => onSelect(getLetter(letters.indexOf(currentLetter) + step))}
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[styles.strip, { marginBottom }]}
       >

@@ -7,16 +7,18 @@ import { Circle } from '@/components/ui/Circle';
 import { Control } from '@/components/ui/Control';
 import { Icon } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
-import { useResumePosition } from '@/hooks/use-access';
+import { useResumePosition, useUnfinishedPosition } from '@/hooks/use-access';
 import { formatCoupletNumber, formatPoemLocation } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';
+import { UnfinishedRow } from './UnfinishedRow';
 
 export function ContinueCard(): ReactNode {
   const navigation = useNavigation();
   const book = useBook();
   const position = useResumePosition();
+  const unfinished = useUnfinishedPosition();
   if (!position) return null;
   const { poemId, coupletIndex } = position;
   const poem = book.getPoem(poemId);
@@ -24,15 +26,15 @@ export function ContinueCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <Control
-        label={joinLabels(t('home.continueReading'), poem.title, location)}
-        onPress={() => navigation.navigate('Reader', { poemId })}
+        label={joinLabels(t('home.continueReading'), poem.name, location)}
+        onPress={() => navigation.navigate('Reader', { poemId, coupletIndex })}
         style={styles.row}
       >
         <View style={styles.text}>
           <AppText variant="captionStrong" color="accentText">
             {t('home.continueReading')}
           </AppText>
-          <AppText variant="bodyStrong">{poem.title}</AppText>
+          <AppText variant="bodyStrong">{poem.name}</AppText>
           <AppText variant="caption" color="textSubtle">
             {location}
           </AppText>
@@ -41,6 +43,7 @@ export function ContinueCard(): ReactNode {
           <Icon name="arrow-back" size={22} color="onAccent" />
         </Circle>
       </Control>
+      {unfinished && unfinished.poemId !== poemId && <UnfinishedRow position={unfinished} />}
     </Card>
   );
 }

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { COUPLET_GUTTER_WIDTH } from '@/lib/reading/couplet-layout';
+import { COUPLET_GUTTER_WIDTH, STACKED_GUTTER_WIDTH } from '@/lib/reading/couplet-layout';
 import { formatNumber } from '@/locales/numbers';
 import { SPACING } from '@/theme/tokens';
 
-interface CoupletNumberProps {
+interface CoupletNumberProps extends Pick<PressableProps, 'onPress' | 'onLongPress'> {
   coupletIndex: number;
   isFavorite: boolean;
-  /** A stacked couplet has room for both the number and the star. */
   isStacked: boolean;
-  onPress(): void;
 }
 
 /** Not a screen reader element: the couplet's own action starts a selection. */
@@ -19,21 +17,19 @@ export function CoupletNumber({
   coupletIndex,
   isFavorite,
   isStacked,
-  onPress,
+  ...pressProps
 }: CoupletNumberProps): ReactNode {
   return (
     <Pressable
       accessible={false}
       focusable={false}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.gutter, isStacked && styles.stackedGutter]}
     >
-      {(isStacked || !isFavorite) && (
-        <AppText variant="caption" color="textSubtle" maxFontScale={1}>
-          {formatNumber(coupletIndex + 1)}
-        </AppText>
-      )}
-      {isFavorite && <Icon name="star" size={13} color="accentIcon" />}
+      {isFavorite && <Icon name="star" size={11} color="accentIcon" />}
+      <AppText variant="caption" color="textSubtle" maxFontScale={1}>
+        {formatNumber(coupletIndex + 1)}
+      </AppText>
     </Pressable>
   );
 }
@@ -45,5 +41,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: COUPLET_GUTTER_WIDTH,
   },
-  stackedGutter: { justifyContent: 'flex-start', minWidth: SPACING.xxxl, paddingTop: SPACING.xs },
+  stackedGutter: {
+    justifyContent: 'flex-start',
+    minWidth: STACKED_GUTTER_WIDTH,
+    paddingTop: SPACING.sm,
+  },
 });

@@ -1,30 +1,37 @@
 import { memo, type ReactNode } from 'react';
 import {
   type AccessibilityActionEvent,
-  type AccessibilityActionInfo,
+  type GestureResponderEvent,
   Pressable,
   View,
 } from 'react-native';
 import { useStore } from 'zustand';
+import { usePressFilter } from '@/contexts/PressContext';
 import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
 import { COUPLET_MARGIN, type CoupletLayout } from '@/lib/reading/couplet-layout';
-import { getSecondOffset, getSpanText, splitText } from '@/lib/reading/text-segments';
+import { splitVerseRuns } from '@/lib/reading/verse-runs';
 import type { ReadonlyStore } from '@/lib/store/store';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';
+import { CoupletMeanings } from './CoupletMeanings';
 import { CoupletNumber } from './CoupletNumber';
+import type { OpenCouplet } from './CoupletSheet';
 import { Hemistich } from './Hemistich';
-import type { WordOccurrence } from './WordSheet';
+
+const READING_ACTIONS = [
+  { name: 'activate', label: t('reader.paraphrase') },
+  { name: 'select', label: t('selection.start') },
+];
+const SELECTING_ACTIONS = [{ name: 'activate', label: t('selection.extend') }];
 
 export interface CoupletHandlers {
-  onPress(coupletIndex: number): void;
+  onPress(couplet: Couplet, wordRef: WordRef | null): void;
   onLongPress(coupletIndex: number): void;
   onNumberPress(coupletIndex: number): void;
-  onWordPress(couplet: Couplet, wordRef: WordRef): void;
 }
 
 interface CoupletRowProps {
@@ -34,7 +41,7 @@ interface CoupletRowProps {
   isSelected: boolean;
   isSelecting: boolean;
   isHighlighted: boolean;
-  openWordStore: ReadonlyStore<WordOccurrence | null>;
+  openCouplet: ReadonlyStore<OpenCouplet | null>;
   handlers: CoupletHandlers;
 }
 
@@ -46,120 +53,104 @@ export const CoupletRow = memo(function CoupletRow({
   isSelected,
   isSelecting,
   isHighlighted,
-  openWordStore,
+  openCouplet,
   handlers,
 }: CoupletRowProps): ReactNode {
   const styles = useStyles(styleSheets);
-  const { poemId, index, first, second, wordRefs } = couplet;
+  const { id, poemId, index, first, second } = couplet;
+  const acceptPress = usePressFilter(id);
   const isRecited = usePoemPlayback(poemId, (state) => selectRecitedIndex(state) === index);
-  const openWordRef = useStore(openWordStore, (word) =>
-    word?.couplet === couplet ? word.wordRef : null,
-  );
-  const isStacked = layout === 'stacked';
+  const openState = useStore(openCouplet, (state) => (state?.couplet === couplet ? state : null));
+  const [firstRuns, secondRuns] = splitVerseRuns(couplet);
+  const isStacked = layout !== 'sideBySide';
+  const hasMeanings = layout === 'withMeanings';
 
-  const actions = isSelecting
-    ? [{ name: 'select', label: t('selection.extend') }]
-    : [...listWordActions(couplet), { name: 'select', label: t('selection.start') }];
-
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const wordRef = wordRefs[Number(nativeEvent.actionName)];
-    if (wordRef) handlers.onWordPress(couplet, wordRef);
-    else handlers.onNumberPress(index);
+  function handlePress(event: GestureResponderEvent, wordRef: WordRef | null = null): void {
+    if (acceptPress(event)) handlers.onPress(couplet, wordRef);
   }
 
-  const wordProps = {
-    openWordRef,
-    onWordPress: (wordRef: WordRef) => handlers.onWordPress(couplet, wordRef),
-    onWordLongPress: () => handlers.onLongPress(index),
-  };
-  const firstHemistich = (
-    <Hemistich
-      segments={splitText(first, wordRefs)}
-      style={!isStacked && styles.column}
-      {...wordProps}
-    />
-  );
-  const secondHemistich = (
-    <Hemistich
-      segments={splitText(second, wordRefs, getSecondOffset(couplet))}
-      style={isStacked ? styles.stackedSecond : styles.column}
-      {...wordProps}
-    />
-  );
+  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'select') handlers.onNumberPress(index);
+    else handlers.onPress(couplet, null);
+  }
+
+  const pressProps = { onPress: handlePress, onLongPress: () => handlers.onLongPress(index) };
+  const hemistichProps = { ...pressProps, isLarge: hasMeanings, openWordRef: openState?.wordRef };
   const coupletNumber = (
     <CoupletNumber
       coupletIndex={index}
       isFavorite={isFavorite}
       isStacked={isStacked}
-      onPress={() => handlers.onNumberPress(index)}
+      onPress={(event) => acceptPress(event) && handlers.onNumberPress(index)}
+      onLongPress={pressProps.onLongPress}
     />
   );
 
   return (
-    <Pressable
-      role="listitem"
-      aria-label={joinLabels(
-        formatCoupletNumber(index),
-        first,
-        second,
-        isFavorite && t('favorites.saved'),
-        isRecited && t('playback.reciting'),
-      )}
-      aria-selected={isSelected}
-      accessibilityActions={actions}
-      onAccessibilityAction={handleAction}
-      onPress={() => handlers.onPress(index)}
-      onLongPress={() => handlers.onLongPress(index)}
-      style={[styles.row, (isSelected || isHighlighted || isRecited) && styles.highlighted]}
+    <View
+      style={[
+        hasMeanings && styles.divider,
+        (isHighlighted || isRecited || openState) && styles.highlighted,
+        isSelected && styles.selected,
+      ]}
     >
+      <Pressable
+        role="listitem"
+        aria-label={joinLabels(
+          formatCoupletNumber(index),
+          first,
+          second,
+          isFavorite && t('favorites.saved'),
+          isRecited && t('playback.reciting'),
+        )}
+        aria-selected={isSelected}
+        accessibilityActions={isSelecting ? SELECTING_ACTIONS : READING_ACTIONS}
+        onAccessibilityAction={handleAction}
+        style={styles.verse}
+        {...pressProps}
+      >
+        {isStacked ? (
+          <>
+            {coupletNumber}
+            <View style={styles.stack}>
+              <Hemistich runs={firstRuns} {...hemistichProps} />
+              <Hemistich runs={secondRuns} style={styles.stackedSecond} {...hemistichProps} />
+            </View>
+          </>
+        ) : (
+          <>
+            <Hemistich runs={firstRuns} style={styles.column} {...hemistichProps} />
+            {coupletNumber}
+            <Hemistich runs={secondRuns} style={styles.column} {...hemistichProps} />
+          </>
+        )}
+      </Pressable>
+      {hasMeanings && <CoupletMeanings couplet={couplet} {...pressProps} />}
       {isSelected && <View style={styles.selectionBorder} />}
-      {isStacked ? (
-        <>
-          {coupletNumber}
-          <View style={styles.stack}>
-            {firstHemistich}
-            {secondHemistich}
-          </View>
-        </>
-      ) : (
-        <>
-          {firstHemistich}
-          {coupletNumber}
-          {secondHemistich}
-        </>
-      )}
-    </Pressable>
+    </View>
   );
 });
 
-/** VoiceOver identifies an action by its label, so a repeated word is numbered. */
-function listWordActions(couplet: Couplet): AccessibilityActionInfo[] {
-  const words = couplet.wordRefs.map((wordRef) => getSpanText(couplet, wordRef));
-  return words.map((word, wordIndex) => {
-    const number = words.slice(0, wordIndex + 1).filter((other) => other === word).length;
-    const labelKey = number === 1 ? 'reader.wordMeaning' : 'reader.repeatedWordMeaning';
-    return { name: String(wordIndex), label: t(labelKey, { word, number }) };
-  });
-}
-
 const styleSheets = createStyleSheets((colors) => ({
-  row: {
+  verse: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: SIZE.button,
     paddingHorizontal: COUPLET_MARGIN,
     paddingVertical: SPACING.sm,
   },
+  divider: { borderBottomWidth: 1, borderColor: colors.divider },
   highlighted: { backgroundColor: colors.highlight },
+  selected: { backgroundColor: colors.selection },
   selectionBorder: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     start: 0,
     width: 3,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.success,
   },
-  column: { flex: 1, textAlign: 'center' },
-  stack: { flex: 1, paddingEnd: SPACING.xl },
-  stackedSecond: { alignSelf: 'flex-end' },
+  column: { flex: 1, justifyContent: 'center' },
+  stack: { flex: 1, gap: SPACING.xs, paddingEnd: SPACING.md },
+  stackedSecond: { justifyContent: 'flex-end' },
 }));

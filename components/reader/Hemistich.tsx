@@ -1,52 +1,75 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
+import { type GestureResponderEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useBookFonts } from '@/contexts/BookFontsContext';
+import { useFontScale } from '@/contexts/FontScaleContext';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { WordRef } from '@/lib/book/book-package';
-import type { TextSegment } from '@/lib/reading/text-segments';
+import type { VerseRun } from '@/lib/reading/verse-runs';
 
 interface HemistichProps {
-  segments: TextSegment<WordRef>[];
-  openWordRef: WordRef | null;
-  style: StyleProp<TextStyle>;
-  onWordPress(wordRef: WordRef): void;
-  onWordLongPress(): void;
+  runs: VerseRun[];
+  isLarge: boolean;
+  openWordRef: WordRef | null | undefined;
+  style?: StyleProp<ViewStyle>;
+  onPress(event: GestureResponderEvent, wordRef: WordRef): void;
+  onLongPress(): void;
 }
 
-/** One Text, with a span only for each glossed word: a span per word is slow to mount. */
+/**
+ * A wrapping row with one Text per run; one per word is slow to mount. The underline is a border,
+ * because Android draws a text decoration in the text's color and through the letters.
+ */
 export function Hemistich({
-  segments,
+  runs,
+  isLarge,
   openWordRef,
   style,
-  onWordPress,
-  onWordLongPress,
+  onPress,
+  onLongPress,
 }: HemistichProps): ReactNode {
   const styles = useStyles(styleSheets);
-  const { verse } = useBookFonts();
+  const bookFonts = useBookFonts();
+  const { font, spaceWidth } = isLarge ? bookFonts.largeVerseRun : bookFonts.verseRun;
+  const columnGap = spaceWidth * useFontScale();
+  // The margins cancel the no-break spaces that keep overhanging glyphs inside each Text.
+  const textStyle = { flexShrink: 1, marginHorizontal: -columnGap * font.paddingSpaceCount };
   return (
-    <AppText variant={verse} style={style}>
-      {segments.map(({ text, span: wordRef }) =>
+    <View style={[styles.row, { columnGap }, style]}>
+      {runs.map(({ start, text, wordRef }) =>
         wordRef ? (
-          <Text
-            key={wordRef.start}
-            // The default role, link, makes each word a separate TalkBack element.
-            accessibilityRole="none"
-            onPress={() => onWordPress(wordRef)}
-            onLongPress={onWordLongPress}
-            style={[styles.word, wordRef === openWordRef && styles.openWord]}
-          >
-            {text}
-          </Text>
+          <View key={start} style={styles.underline}>
+            <AppText
+              accessible={false}
+              accessibilityRole="none"
+              suppressHighlighting
+              variant={font}
+              color={wordRef === openWordRef ? 'accentText' : 'text'}
+              onPress={(event) => onPress(event, wordRef)}
+              onLongPress={onLongPress}
+              style={textStyle}
+            >
+              {text}
+            </AppText>
+          </View>
         ) : (
-          text
+          <AppText key={start} variant={font} style={textStyle}>
+            {text}
+          </AppText>
         ),
       )}
-    </AppText>
+    </View>
   );
 }
 
 const styleSheets = createStyleSheets((colors) => ({
-  word: { textDecorationLine: 'underline', textDecorationColor: colors.accentIcon },
-  openWord: { color: colors.accentText, backgroundColor: colors.highlight },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+  underline: {
+    flexShrink: 1,
+    // Above the padding of the adjacent runs, so that it receives their overlapping touches.
+    zIndex: 1,
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderColor: colors.accentIcon,
+  },
 }));

@@ -2,44 +2,70 @@ import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { PlayerBar } from '@/components/playback/PlayerBar';
-import { ProgressLine } from '@/components/ui/ProgressLine';
+import { useFixedSheetHeight } from '@/components/ui/FixedSheet';
 import { useCoupletSelection } from '@/hooks/use-couplet-selection';
+import { useFinishTimer } from '@/hooks/use-finish-timer';
+import { useFollowPlayback } from '@/hooks/use-follow-playback';
+import { usePositionTracker } from '@/hooks/use-position-tracker';
+import { useReaderHint } from '@/hooks/use-reader-hint';
 import { useReaderScroll } from '@/hooks/use-reader-scroll';
-import { useTemporaryValue } from '@/hooks/use-temporary-value';
+import { useSectionEntry } from '@/hooks/use-section-entry';
 import type { Poem } from '@/lib/book/book-package';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
+import type { ReaderVisit } from '@/lib/reading/reader-visit';
 import { createValueStore } from '@/lib/store/store';
+import { SPACING } from '@/theme/tokens';
 import { AppearanceSheet } from './AppearanceSheet';
 import { CoupletList } from './CoupletList';
+import { CoupletSheet, type OpenCouplet } from './CoupletSheet';
 import { FollowButton } from './FollowButton';
+import { ReaderFooter } from './ReaderFooter';
 import { ReaderHeader } from './ReaderHeader';
 import { ReaderHint } from './ReaderHint';
+import { ScrollProgress } from './ScrollProgress';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
-import { type WordOccurrence, WordSheet } from './WordSheet';
-
-const HIGHLIGHT_TIMEOUT_MS = 2500;
-
-interface ReaderProps {
-  poem: Poem;
-  initialIndex: number | undefined;
-  /** Highlighted briefly after opening. */
-  initialRange: CoupletRange | null;
-}
 
 /** The props are read on mount, so give each poem its own `key`. */
-export function Reader({ poem, initialIndex, initialRange }: ReaderProps): ReactNode {
-  // A store, so that opening a word renders its own row and not the list.
-  const [openWordStore] = useState(() => createValueStore<WordOccurrence | null>(null));
-  const openWord = useStore(openWordStore);
+export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): ReactNode {
+  // Stores, so that a change renders only the components that select it.
+  const [openCouplet] = useState(() => createValueStore<OpenCouplet | null>(null));
+  const [footerHeight] = useState(() => createValueStore(0));
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
-  const [isFollowing, setIsFollowing] = useState(initialRange === null);
+  const [isFollowing, setIsFollowing] = useState(!visit.lookup);
+  const isSheetOpen = useStore(openCouplet, Boolean);
+  const sheetHeight = useFixedSheetHeight();
+  const { isHintVisible, dismissHint } = useReaderHint();
   const startFollowing = (): void => setIsFollowing(true);
   const stopFollowing = (): void => setIsFollowing(false);
-  const selection = useCoupletSelection(stopFollowing);
-  const scroll = useReaderScroll(poem.id, initialIndex, stopFollowing);
-  const highlightedRange = useTemporaryValue(initialRange, HIGHLIGHT_TIMEOUT_MS);
+  const closeCouplet = (): void => openCouplet.replaceState(null);
+  const selection = useCoupletSelection(() => {
+    closeCouplet();
+    stopFollowing();
+  });
   const { range, clearSelection } = selection;
+  const tracker = usePositionTracker(poem, visit);
+  const { list, scrollToCouplet, revealCouplet } = useReaderScroll(visit, tracker, stopFollowing);
+  const isReading = !isSheetOpen && !isAppearanceOpen && !range;
+
+  useFollowPlayback(poem.id, isFollowing && isReading, scrollToCouplet);
+  useFinishTimer(list, footerHeight, tracker.finishPoem);
+  useSectionEntry(poem, visit);
+
+  function showCouplet(nextCouplet: OpenCouplet): void {
+    openCouplet.replaceState(nextCouplet);
+    revealCouplet(nextCouplet.couplet.index, sheetHeight + SPACING.sm);
+  }
+
+  function followRecitation(recitedIndex: number): void {
+    startFollowing();
+    scrollToCouplet(recitedIndex);
+  }
+
+  /** A poem that was read to its end is recited from its start. */
+  function getPlaybackStartIndex(): number {
+    const coupletIndex = tracker.getCoupletIndex();
+    return coupletIndex === poem.coupletIds.length - 1 ? 0 : coupletIndex;
+  }
 
   return (
     <Screen
@@ -52,44 +78,58 @@ export function Reader({ poem, initialIndex, initialRange }: ReaderProps): React
             onCancel={clearSelection}
           />
         ) : (
-          <ReaderHeader poem={poem} onOpenAppearance={() => setIsAppearanceOpen(true)} />
-        )
-      }
-      footer={
-        range ? (
-          <SelectionBar poem={poem} range={range} onPlay={startFollowing} onDone={clearSelection} />
-        ) : (
-          <PlayerBar poem={poem} onPlay={startFollowing} />
-        )
-      }
-      floating={
-        !range && (
-          <FollowButton
-            poemId={poem.id}
-            isFollowing={isFollowing}
-            onFollow={startFollowing}
-            scrollToCouplet={scroll.scrollToRecitedCouplet}
+          <ReaderHeader
+            poem={poem}
+            list={list}
+            onOpenAppearance={() => setIsAppearanceOpen(true)}
           />
         )
       }
-      sheet={
-        openWord ? (
-          <WordSheet {...openWord} onClose={() => openWordStore.replaceState(null)} />
-        ) : (
-          isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />
+      footer={
+        <ReaderFooter
+          sheet={
+            isSheetOpen && (
+              <CoupletSheet
+                openCouplet={openCouplet}
+                onChange={showCouplet}
+                onClose={closeCouplet}
+              />
+            )
+          }
+          onHeightChange={footerHeight.replaceState}
+        >
+          {range ? (
+            <SelectionBar
+              poem={poem}
+              range={range}
+              onPlay={startFollowing}
+              onDone={clearSelection}
+            />
+          ) : (
+            <PlayerBar poem={poem} getStartIndex={getPlaybackStartIndex} onPlay={startFollowing} />
+          )}
+        </ReaderFooter>
+      }
+      floating={
+        isReading && (
+          <>
+            {!isFollowing && <FollowButton poemId={poem.id} onFollow={followRecitation} />}
+            {isHintVisible && <ReaderHint onDismiss={dismissHint} />}
+          </>
         )
       }
+      sheet={isAppearanceOpen && <AppearanceSheet onClose={() => setIsAppearanceOpen(false)} />}
     >
-      <ProgressLine progress={scroll.progress} />
       <CoupletList
-        key={scroll.listKey}
         poem={poem}
-        listProps={scroll.listProps}
+        listProps={list.listProps}
         selection={selection}
-        highlightedRange={range ? null : highlightedRange}
-        openWordStore={openWordStore}
+        lookupRange={visit.lookup?.range ?? null}
+        openCouplet={openCouplet}
+        onOpenCouplet={showCouplet}
+        onNextPoem={tracker.finishPoem}
       />
-      {!range && <ReaderHint />}
+      <ScrollProgress list={list} />
     </Screen>
   );
 }

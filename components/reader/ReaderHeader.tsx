@@ -1,29 +1,42 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { PoemFavoriteButton } from '@/components/favorites/PoemFavoriteButton';
-import { Header } from '@/components/ui/Header';
+import { AppText } from '@/components/ui/AppText';
+import { HeaderBar } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { PillButton } from '@/components/ui/PillButton';
 import { useBook } from '@/contexts/BookContext';
+import type { ListScroll } from '@/hooks/use-list-scroll';
+import { useSetting } from '@/hooks/use-setting';
 import { useTextActions } from '@/hooks/use-text-actions';
-import type { Poem } from '@/lib/book/book-package';
+import { formatShortLocation } from '@/lib/book/book-labels';
+import type { Couplet, Poem } from '@/lib/book/book-package';
 import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
+import { SPACING } from '@/theme/tokens';
+
+/** In a narrower header, the name takes both lines. */
+const MIN_SUBTITLE_WIDTH = 360;
 
 interface ReaderHeaderProps {
   poem: Poem;
+  list: ListScroll<Couplet>;
   onOpenAppearance(): void;
 }
 
-export function ReaderHeader({ poem, onOpenAppearance }: ReaderHeaderProps): ReactNode {
+export function ReaderHeader({ poem, list, onOpenAppearance }: ReaderHeaderProps): ReactNode {
   const book = useBook();
   const { shareText } = useTextActions();
-  const section = book.getSection(poem.sectionId);
-  const subtitle = t('reader.subtitle', {
-    section: section.label,
-    number: poem.order + 1,
-    total: section.poemIds.length,
-  });
+  const [showMeanings, setShowMeanings] = useSetting('showMeanings');
   return (
-    <Header title={poem.title} subtitle={subtitle}>
+    <HeaderBar titles={<ReaderTitles poem={poem} list={list} />}>
+      <PillButton
+        label={t('reader.meanings')}
+        variant={showMeanings ? 'filled' : 'muted'}
+        aria-selected={showMeanings}
+        accessibilityHint={t('reader.meaningsHint')}
+        onPress={() => setShowMeanings(!showMeanings)}
+      />
       <IconButton icon="text-outline" label={t('reader.appearance')} onPress={onOpenAppearance} />
       <IconButton
         icon="share-social-outline"
@@ -32,6 +45,46 @@ export function ReaderHeader({ poem, onOpenAppearance }: ReaderHeaderProps): Rea
         onPress={() => shareText(formatShareText(book, poem))}
       />
       <PoemFavoriteButton poem={poem} />
-    </Header>
+    </HeaderBar>
+  );
+}
+
+/** Shows the poem's name only after the poem's own heading has scrolled away. */
+function ReaderTitles({ poem, list }: Pick<ReaderHeaderProps, 'poem' | 'list'>): ReactNode {
+  const book = useBook();
+  const { width, fontScale } = useWindowDimensions();
+  const isHeadingHidden = useSyncExternalStore(list.subscribe, () => {
+    const { offset, getRowBounds } = list.getGeometry();
+    return offset > Math.max(0, getRowBounds(0).top - SPACING.lg);
+  });
+  const section = book.getSection(poem.sectionId);
+
+  if (!isHeadingHidden) {
+    return (
+      <AppText variant="detail" color="textMuted" isCompact numberOfLines={2}>
+        {formatShortLocation(book, poem)}
+      </AppText>
+    );
+  }
+  if (width / fontScale < MIN_SUBTITLE_WIDTH) {
+    return (
+      <AppText role="heading" variant="label" isCompact numberOfLines={2}>
+        {poem.name}
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText role="heading" variant="bodyBold" isCompact>
+        {poem.name}
+      </AppText>
+      <AppText variant="caption" color="textSubtle" isCompact>
+        {t('reader.subtitle', {
+          section: section.label,
+          number: poem.order + 1,
+          total: section.poemIds.length,
+        })}
+      </AppText>
+    </>
   );
 }

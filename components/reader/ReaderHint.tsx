@@ -1,27 +1,20 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { useUserData } from '@/contexts/UserDataContext';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
-import { SPACING } from '@/theme/tokens';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/theme/tokens';
 
-/** Teaches the tap and the long press, once: it stays until it is dismissed or unmounted. */
-export function ReaderHint(): ReactNode {
+/** Teaches the tap and the long press. */
+export function ReaderHint({ onDismiss }: { onDismiss(): void }): ReactNode {
   const styles = useStyles(styleSheets);
-  const { hasSeenReaderHint } = useUserData();
-  const [isVisible, setIsVisible] = useState(() => !hasSeenReaderHint.getState());
-
-  useEffect(() => hasSeenReaderHint.replaceState(true), [hasSeenReaderHint]);
-
-  if (!isVisible) return null;
   return (
     <View style={styles.hint}>
       <AppText variant="detail" maxFontScale={1.5} style={styles.message}>
         {t('reader.hint')}
       </AppText>
-      <Button variant="plain" label={t('reader.dismissHint')} onPress={() => setIsVisible(false)} />
+      <Button variant="plain" label={t('reader.dismissHint')} onPress={onDismiss} />
     </View>
   );
 }
@@ -32,7 +25,9 @@ const styleSheets = createStyleSheets((colors) => ({
     alignItems: 'center',
     paddingStart: SPACING.lg,
     paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.highlight,
+    boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1 },
 }));

@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useFontScale } from '@/contexts/FontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { COMPACT_FONT_SCALE, type ColorName } from '@/theme/tokens';
-import {
-  type FontStyle,
-  scaleFontStyle,
-  TEXT_VARIANTS,
-  type TextVariant,
-} from '@/theme/typography';
+import { type FontStyle, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
 
 interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   /** The name of an interface style, or one of the book's styles. */
@@ -31,12 +26,14 @@ export function AppText({
   isCompact = false,
   maxFontScale,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const scaleLimit = maxFontScale ?? (isCompact ? COMPACT_FONT_SCALE : Number.POSITIVE_INFINITY);
   const fontScale = Math.min(useFontScale(), scaleLimit);
   const fontStyle = typeof variant === 'string' ? TEXT_VARIANTS[variant] : variant;
+  const padding = '\u00a0'.repeat(fontStyle.paddingSpaceCount);
   return (
     <Text
       // Android 14 scales a large lineHeight less than its fontSize, which clips tall fonts.
@@ -50,8 +47,21 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {padding}
+      {children}
+      {padding}
+    </Text>
   );
+}
+
+function scaleFontStyle(style: FontStyle, fontScale: number): TextStyle {
+  return {
+    fontFamily: style.fontFamily,
+    fontSize: style.fontSize * fontScale,
+    lineHeight: style.lineHeight * fontScale,
+    ...(style.paddingTop > 0 && { paddingTop: style.paddingTop * fontScale }),
+  };
 }
 
 const styles = StyleSheet.create({

@@ -13,19 +13,13 @@ export interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** Adds the page margins, for a list of cards. */
   hasMargins?: boolean;
-  /**
-   * Holds the visible rows still when rows above them are measured, for a list that opens in the
-   * middle. Elsewhere it would hide a row that is inserted at the top, as by Undo.
-   */
-  maintainsScrollPosition?: boolean;
 }
 
-/** A virtualized list. Rows are recycled, so a row keeps no state of its own. */
-export function List<Item>({
-  hasMargins = false,
-  maintainsScrollPosition = false,
-  ...listProps
-}: ListProps<Item>): ReactNode {
+/**
+ * A virtualized list. Rows are recycled, so a row keeps no state of its own. To open or scroll it
+ * at a row, use `useListScroll`.
+ */
+export function List<Item>({ hasMargins = false, ...listProps }: ListProps<Item>): ReactNode {
   const margin = hasMargins ? SPACING.lg : 0;
   const paddingBottom = useBottomInset() + margin;
   return (
@@ -34,7 +28,8 @@ export function List<Item>({
       overrideProps={FIRST_RENDER_PROPS}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      maintainVisibleContentPosition={{ disabled: !maintainsScrollPosition }}
+      // The default would hide a row that is inserted at the top, as by Undo.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: margin, paddingBottom }}
       {...listProps}
     />

@@ -4,30 +4,18 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { createStyleSheets, useStyles } from '@/hooks/use-styles';
+import { useStyles } from '@/hooks/use-styles';
 import { t } from '@/locales/i18n';
-import {
-  FLOATING_SHADOW,
-  MOTION_DURATION_MS,
-  OPACITY,
-  RADIUS,
-  SIZE,
-  SPACING,
-} from '@/theme/tokens';
-import type { FontStyle } from '@/theme/typography';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-
-const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.exp) };
+import { OPACITY, SIZE, SPACING } from '@/theme/tokens';
+import { SheetHeader } from './SheetHeader';
+import { SHEET_ANIMATION, sheetStyleSheets } from './sheet-style';
 
 interface SheetProps {
   title: string;
-  titleFont?: FontStyle;
   /** Keeps the upper part of the screen visible and undimmed, so that changes to it can be seen. */
   hasClearBackdrop?: boolean;
   /** Called after the closing animation. The parent then unmounts the sheet. */
@@ -35,24 +23,28 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Opens when mounted. Pass it to `Screen` as `sheet`. */
+/** A modal sheet as tall as its content. It opens when mounted. Pass it to `Screen` as `sheet`. */
 export function Sheet({
   title,
-  titleFont,
   hasClearBackdrop = false,
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const styles = useStyles(styleSheets);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-
-  function closeSheet(): void {
-    sheetRef.current?.close();
-  }
-
+  const [isClosing, setIsClosing] = useState(false);
+  const closeSheet = (): void => setIsClosing(true);
+  const handleClosed = useEffectEvent(onClose);
   useBackHandler(closeSheet);
+
+  useEffect(() => {
+    if (!isClosing) return;
+    sheetRef.current?.close();
+    // The library never calls onClose for a sheet that has not opened.
+    const timer = setTimeout(() => handleClosed(), SHEET_ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   return (
     <BottomSheet
@@ -64,27 +56,20 @@ export function Sheet({
       enablePanDownToClose
       // A horizontal drag belongs to a slider in the content.
       activeOffsetY={[-SPACING.md, SPACING.md]}
-      animationConfigs={ANIMATION_CONFIG}
+      animationConfigs={SHEET_ANIMATION}
       maxDynamicContentSize={height * (hasClearBackdrop ? 0.6 : 0.85)}
       backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
-      handleComponent={Handle}
+      handleComponent={null}
       style={{ marginHorizontal: Math.max(0, (width - SIZE.maxContentWidth) / 2) }}
       onClose={onClose}
     >
       <BottomSheetScrollView>
-        <View
-          role="dialog"
-          onAccessibilityEscape={closeSheet}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant={titleFont ?? 'title'} style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon="close" isFilled label={t('common.close')} onPress={closeSheet} />
+        <View role="dialog" onAccessibilityEscape={closeSheet}>
+          <SheetHeader title={title} onClose={closeSheet} />
+          <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+            {children}
           </View>
-          {children}
         </View>
       </BottomSheetScrollView>
     </BottomSheet>
@@ -110,29 +95,9 @@ function ClearBackdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return <View style={[style, useStyles(styleSheets).background]} />;
+  return <View style={[style, useStyles(sheetStyleSheets).surface]} />;
 }
 
-function Handle(): ReactNode {
-  return <View style={useStyles(styleSheets).handle} />;
-}
-
-const styleSheets = createStyleSheets((colors) => ({
-  background: {
-    borderTopStartRadius: RADIUS.sheet,
-    borderTopEndRadius: RADIUS.sheet,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: FLOATING_SHADOW,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: SPACING.md,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.track,
-  },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.sm },
+});

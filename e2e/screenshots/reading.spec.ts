@@ -1,24 +1,40 @@
 import type { Page } from '@playwright/test';
 import {
+  createFinishedProgress,
   createPoemFavorite,
   createPosition,
+  createProgress,
   createRangeFavorite,
   createSettings,
 } from '@/__tests__/support/stored-data';
 import { getButton, getCoupletRow, getFirstGlossedWord, openPoem } from '@/e2e/support/app';
 import { book, freePoem, freeSection, longestPoem } from '@/e2e/support/book';
 import { longPressElement } from '@/e2e/support/gestures';
+import { continueReading, openCoupletSheet, scrollToPoemEnd } from '@/e2e/support/reader';
 import { FONT_INDEXES } from '@/lib/settings/settings';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
 const favorites = [createPoemFavorite(freePoem), createRangeFavorite(freePoem, 4, 5)];
+const position = createPosition(freePoem, 1);
+const sectionPoems = freeSection.poemIds.map(book.getPoem);
+const currentIndex = Math.floor(sectionPoems.length / 3);
+const progress = [
+  ...book.sections[0].poemIds.map(book.getPoem).map(createFinishedProgress),
+  ...sectionPoems.slice(0, currentIndex).map(createFinishedProgress),
+  createProgress(sectionPoems[currentIndex], 3),
+];
 const openFreePoem = (page: Page) => openPoem(page, freePoem);
+const openFreeSection = (page: Page) => getButton(page, freeSection.title).tap();
 
-async function scrollToPoemEnd(page: Page) {
-  await getButton(page, t('home.continueReading')).tap();
-  await page.getByRole('list').hover();
-  await page.mouse.wheel(0, 2000);
+async function openPoemEnd(page: Page) {
+  await continueReading(page);
+  await scrollToPoemEnd(page);
+}
+
+async function openWordSheet(page: Page) {
+  await openFreePoem(page);
+  await getFirstGlossedWord(page, freePoem).word.tap();
 }
 
 function createEndPositionData(poemId = '') {
@@ -27,34 +43,42 @@ function createEndPositionData(poemId = '') {
 }
 
 captureScene('home-fresh', {});
-captureScene('home-continue', { storedData: { position: createPosition(longestPoem, 11) } });
+captureScene('home-progress', {
+  storedData: { position: createPosition(longestPoem, 11), progress },
+});
 captureScene('error', { overrides: 'book=invalid' });
-captureScene('section', { storedData: { favorites } }, (page) =>
-  getButton(page, freeSection.title).tap(),
-);
+captureScene('section', { storedData: { favorites } }, openFreeSection);
+captureScene('section-progress', { storedData: { progress } }, openFreeSection);
 
 captureScene('reader', { storedData: { favorites } }, openFreePoem);
 captureScene('reader-hint', { storedData: { hasSeenReaderHint: false } }, (page) =>
   openPoem(page, longestPoem),
 );
+captureScene('reader-poem-end', { storedData: createEndPositionData(freePoem.id) }, openPoemEnd);
 captureScene(
   'reader-section-end',
   { storedData: createEndPositionData(freeSection.poemIds.at(-1)) },
-  scrollToPoemEnd,
+  openPoemEnd,
 );
 captureScene(
   'reader-book-end',
   { storedData: createEndPositionData(book.poems.at(-1)?.id), overrides: 'purchase=owned' },
-  scrollToPoemEnd,
+  openPoemEnd,
 );
 
-captureScene('reader-word', {}, async (page) => {
-  await openFreePoem(page);
-  await getFirstGlossedWord(page, freePoem).word.tap();
-});
+captureScene('reader-word', {}, openWordSheet);
+captureScene('reader-large-text', { overrides: 'fontScale=2' }, openWordSheet);
+captureScene(
+  'reader-last-couplet',
+  { storedData: createEndPositionData(freePoem.id) },
+  async (page) => {
+    await continueReading(page);
+    await openCoupletSheet(page, freePoem.coupletIds.length - 1);
+  },
+);
 
-captureScene('reader-selection', { storedData: { favorites } }, async (page) => {
-  await openFreePoem(page);
+captureScene('reader-selection', { storedData: { favorites, position } }, async (page) => {
+  await continueReading(page);
   await longPressElement(getCoupletRow(page, 1));
   await getCoupletRow(page, 2).tap();
 });
@@ -64,9 +88,18 @@ captureScene('reader-appearance', {}, async (page) => {
   await getButton(page, t('reader.appearance')).tap();
 });
 
-for (const verseFont of FONT_INDEXES) {
+for (const font of FONT_INDEXES) {
+  const fonts = { verseFont: font, meaningFont: font };
   for (const fontSize of [14, 16, 28]) {
-    const settings = createSettings({ verseFont, fontSize });
-    captureScene(`font-${verseFont}-size-${fontSize}`, { storedData: { settings } }, openFreePoem);
+    const settings = createSettings({ ...fonts, fontSize });
+    captureScene(`font-${font}-size-${fontSize}`, { storedData: { settings } }, openWordSheet);
   }
+  const settings = createSettings({ ...fonts, showMeanings: true });
+  captureScene(`font-${font}-meanings`, { storedData: { settings, position } }, continueReading);
 }
+
+captureScene(
+  'reader-meanings',
+  { storedData: { favorites, position, settings: createSettings({ showMeanings: true }) } },
+  continueReading,
+);

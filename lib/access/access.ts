@@ -2,10 +2,11 @@ import type { Book } from '@/lib/book/book';
 import type { Couplet, Section } from '@/lib/book/book-package';
 import type { Entitlement } from './entitlement';
 
-/** The part of a couplet that the reader may see. `second` is null when the couplet is locked. */
+/** The part of a couplet that the reader may see. A locked couplet has only `first`. */
 export interface VisibleCouplet {
   first: string;
   second: string | null;
+  paraphrase: string | null;
 }
 
 /** The one access rule. Every other check derives from it. */
@@ -22,6 +23,7 @@ export function getVisibleCouplet(
   couplet: Couplet,
   entitlement: Entitlement,
 ): VisibleCouplet {
-  const isAccessible = isPoemAccessible(book, couplet.poemId, entitlement);
-  return { first: couplet.first, second: isAccessible ? couplet.second : null };
+  const { poemId, first, second, paraphrase } = couplet;
+  if (isPoemAccessible(book, poemId, entitlement)) return { first, second, paraphrase };
+  return { first, second: null, paraphrase: null };
 }

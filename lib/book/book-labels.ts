@@ -8,22 +8,30 @@ export function formatSectionName(section: Section): string {
   return joinLabels(section.label, section.title);
 }
 
-export function formatSectionDetail(section: Section): string {
-  return joinLabels(section.label, t('book.poemCount', { total: section.poemIds.length }));
+export function formatSectionDetail(section: Section, finishedCount = 0): string {
+  const total = section.poemIds.length;
+  const progress =
+    finishedCount === total
+      ? t('book.allFinished')
+      : t('book.finishedCount', { total: finishedCount });
+  return joinLabels(section.label, t('book.poemCount', { total }), finishedCount > 0 && progress);
 }
 
-function formatPoemNumber(poem: Poem): string {
+export function formatPoemNumber(poem: Poem): string {
   return t('book.poemNumber', { number: poem.order + 1 });
 }
 
-/** Many poems share a title, so the number is part of a poem's name. */
 export function formatPoemName(poem: Poem): string {
-  return joinLabels(formatPoemNumber(poem), poem.title);
+  return joinLabels(formatPoemNumber(poem), poem.name);
 }
 
-/** The line under a poem's title that tells it apart from poems with the same title. */
 export function formatPoemLocation(book: Book, poem: Poem): string {
   return joinLabels(formatSectionName(book.getSection(poem.sectionId)), formatPoemNumber(poem));
+}
+
+/** The location without the section's subject. */
+export function formatShortLocation(book: Book, poem: Poem): string {
+  return joinLabels(book.getSection(poem.sectionId).label, formatPoemNumber(poem));
 }
 
 export function formatCoupletNumber(coupletIndex: number): string {

@@ -1,16 +1,31 @@
 import type { GlossEntry } from '@/lib/book/book-package';
 
-/** A letter heading, or an entry. */
-export type GlossaryRow = string | GlossEntry;
+/** The entries that share one spelling. */
+export type SenseGroup = [GlossEntry, ...GlossEntry[]];
 
-/** Inserts a heading before the first entry of each letter. `entries` are in alphabetical order. */
-export function insertLetterHeadings(entries: GlossEntry[]): GlossaryRow[] {
+/** A letter heading, or a headword with its senses. */
+export type GlossaryRow = string | SenseGroup;
+
+/** Each group stands where its first entry is in `entries`. */
+export function groupSenses(entries: GlossEntry[]): SenseGroup[] {
+  const groupsByFirstId = new Map<string, SenseGroup>();
+  for (const entry of entries) {
+    const group = entry.otherSenseIds.map((id) => groupsByFirstId.get(id)).find(Boolean);
+    if (group) group.push(entry);
+    else groupsByFirstId.set(entry.id, [entry]);
+  }
+  return [...groupsByFirstId.values()];
+}
+
+/** Inserts a heading before the first group of each letter. `groups` are in alphabetical order. */
+export function insertLetterHeadings(groups: SenseGroup[]): GlossaryRow[] {
   const rows: GlossaryRow[] = [];
   let currentLetter: string | undefined;
-  for (const entry of entries) {
-    if (entry.letter !== currentLetter) rows.push(entry.letter);
-    currentLetter = entry.letter;
-    rows.push(entry);
+  for (const group of groups) {
+    const { letter } = group[0];
+    if (letter !== currentLetter) rows.push(letter);
+    currentLetter = letter;
+    rows.push(group);
   }
   return rows;
 }

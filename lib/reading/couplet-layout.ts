@@ -1,6 +1,8 @@
-export type CoupletLayout = 'sideBySide' | 'stacked';
+/** `withMeanings` is stacked and large, above the paraphrase and the word meanings. */
+export type CoupletLayout = 'sideBySide' | 'stacked' | 'withMeanings';
 
 export const COUPLET_GUTTER_WIDTH = 20;
+export const STACKED_GUTTER_WIDTH = 28;
 export const COUPLET_MARGIN = 6;
 
 export const MIN_SIDE_BY_SIDE_WIDTH = 360;

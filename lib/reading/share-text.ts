@@ -1,5 +1,5 @@
 import type { Book } from '@/lib/book/book';
-import { formatPoemName, formatSectionName } from '@/lib/book/book-labels';
+import { formatPoemNumber, formatSectionName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
 import { joinLabels } from '@/locales/labels';
 import { type CoupletRange, isInRange } from './couplet-range';
@@ -11,5 +11,7 @@ export function formatShareText(book: Book, poem: Poem, range?: CoupletRange): s
     .filter((couplet) => !range || isInRange(range, couplet.index))
     .map((couplet) => `${couplet.first} / ${couplet.second}`);
   const sectionName = formatSectionName(book.getSection(poem.sectionId));
-  return [...lines, joinLabels(book.title, sectionName, formatPoemName(poem))].join('\n');
+  return [...lines, joinLabels(book.title, sectionName, formatPoemNumber(poem), poem.title)].join(
+    '\n',
+  );
 }

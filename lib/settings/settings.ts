@@ -46,3 +46,9 @@ export function getDefaultSettings(windowWidth: number): Settings {
 export function getNextPlaybackRate(rate: PlaybackRate): PlaybackRate {
   return PLAYBACK_RATES.find((candidate) => candidate > rate) ?? PLAYBACK_RATES[0];
 }
+
+/** False when a change from one to the other can resize the Reader's rows. */
+export function hasSameTextLayout(left: Settings, right: Settings): boolean {
+  const names = ['verseFont', 'meaningFont', 'fontSize', 'showMeanings'] as const;
+  return names.every((name) => left[name] === right[name]);
+}

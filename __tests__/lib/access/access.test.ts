@@ -11,11 +11,12 @@ test.each([
   expect(isPoemAccessible(book, poem.id, entitlement)).toBe(expectedAccess);
 });
 
-test('getVisibleCouplet withholds the second hemistich of a locked couplet', () => {
+test('getVisibleCouplet withholds the second hemistich and the paraphrase of a locked couplet', () => {
   const couplet = getCouplet(lockedPoem, 0);
 
   expect(getVisibleCouplet(book, couplet, FREE_ENTITLEMENT)).toEqual({
     first: couplet.first,
     second: null,
+    paraphrase: null,
   });
 });

@@ -1,0 +1,82 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '@/hooks/use-back-handler';
+import { useStyles } from '@/hooks/use-styles';
+import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SHEET_ANIMATION, sheetStyleSheets } from './sheet-style';
+
+const HEIGHT = { windowFraction: 0.46, min: 300, max: 460 };
+const CLOSE_DRAG_DISTANCE = 48;
+
+interface FixedSheetProps extends SheetHeaderProps {
+  /** The content starts at its top whenever this changes. */
+  contentKey: string;
+  children: ReactNode;
+}
+
+export function useFixedSheetHeight(): number {
+  const { height } = useWindowDimensions();
+  return clamp(Math.round(height * HEIGHT.windowFraction), HEIGHT.min, HEIGHT.max);
+}
+
+/**
+ * A sheet without a backdrop, which leaves the screen above it usable. Unlike `Sheet` it measures
+ * nothing, so it slides in from the frame in which it mounts.
+ */
+export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetProps): ReactNode {
+  const { onClose } = headerProps;
+  const { surface } = useStyles(sheetStyleSheets);
+  const insets = useSafeAreaInsets();
+  const height = useFixedSheetHeight();
+  const translateY = useSharedValue(height);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
+  useBackHandler(onClose);
+
+  useLayoutEffect(() => translateY.set(withTiming(0, SHEET_ANIMATION)), [translateY]);
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(SPACING.md)
+    .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+      else translateY.set(withTiming(0, SHEET_ANIMATION));
+    });
+
+  return (
+    <Animated.View
+      role="dialog"
+      exiting={SlideOutDown}
+      onAccessibilityEscape={onClose}
+      style={[styles.sheet, surface, { height }, slideStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <SheetHeader {...headerProps} />
+        </View>
+      </GestureDetector>
+      <ScrollView
+        key={contentKey}
+        persistentScrollbar
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { ...CONTENT_COLUMN, position: 'absolute', bottom: 0 },
+  content: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
+});
