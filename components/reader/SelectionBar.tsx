@@ -8,10 +8,10 @@ import { Control } from '@/components/ui/Control';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
 import { useFavorite, useFavoritesController } from '@/contexts/FavoritesContext';
-import { usePlaybackController } from '@/contexts/PlaybackContext';
+import { useListeningController } from '@/contexts/PlaybackContext';
 import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
-import { findCueStartMs } from '@/lib/playback/cues';
+import { findTimeRange } from '@/lib/playback/cues';
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
@@ -108,17 +108,25 @@ function usePlaybackActions(
   range: CoupletRange,
   onPlay: () => void,
 ): SelectionAction[] {
-  const playback = usePlaybackController();
+  const { playTrack, repeatRange } = useListeningController();
   const track = useBook().findTrack(poem.audioId);
-  const startMs = track ? findCueStartMs(track.cues, range.fromIndex) : null;
-  if (!track || startMs === null) return [];
+  const timeRange = track && findTimeRange(track.cues, range);
+  if (!track || !timeRange) return [];
   return [
     {
       icon: 'play-outline',
       label: t('selection.play'),
       caption: t('selection.playCaption'),
       onPress: () => {
-        playback.play(track, startMs);
+        playTrack(track, timeRange.startMs);
+        onPlay();
+      },
+    },
+    {
+      icon: 'repeat',
+      label: t('playback.repeat'),
+      onPress: () => {
+        repeatRange(track, range);
         onPlay();
       },
     },

@@ -12,11 +12,6 @@ export function findCurrentCoupletIndex(cues: readonly Cue[], positionMs: number
   return cues.findLast((cue) => cue.startMs <= positionMs)?.coupletIndex ?? null;
 }
 
-/** Returns the start of the first cue of `coupletIndex`, or null when the couplet has no cue. */
-export function findCueStartMs(cues: readonly Cue[], coupletIndex: number): number | null {
-  return cues.find((cue) => cue.coupletIndex === coupletIndex)?.startMs ?? null;
-}
-
 /**
  * Returns the position from which a poem resumed at `coupletIndex` plays: the couplet's cue, or else
  * the nearest earlier couplet's. Couplet 0 includes the introduction before the first cue.

@@ -52,6 +52,22 @@ describe('when a track ends', () => {
     expect(playback.getState()).toMatchObject({ track: firstTrack, status: 'ended' });
   });
 
+  test('a half-read next poem starts from its beginning too', () => {
+    const { listening, playback, player, progress } = startTestListening();
+    progress.saveCoupletIndex(secondTrack.poemId, 3);
+    listening.playTrack(firstTrack, 0);
+    player.emitUpdate('ended');
+    expect(playback.getState()).toMatchObject({ track: secondTrack, positionMs: 0 });
+  });
+
+  test('deleting its file later does not start the next track', () => {
+    const localTracks = [firstTrack];
+    const harness = finishTrack(firstTrack, { connection: 'offline', localTracks });
+    harness.connection.replaceState('wifi');
+    harness.deleteTrack(firstTrack);
+    expect(harness.playback.getState().status).toBe('ended');
+  });
+
   test('a poem without a track is skipped', () => {
     const { playback } = finishTrack(firstTrack, { book: bookWithoutSecondTrack });
     expect(playback.getState().track).toBe(thirdTrack);

@@ -73,6 +73,13 @@ describe('the reading position', () => {
     expect(position.getState()).toMatchObject({ poemId: freePoem.id, coupletIndex: 3 });
   });
 
+  test('stays at its couplet when a track without cues starts in the same poem', () => {
+    const { listening, position } = startTestListening();
+    position.replaceState(createPosition(freePoem, 12));
+    listening.playTrack({ ...track, cues: [] }, 0);
+    expect(position.getState()?.coupletIndex).toBe(12);
+  });
+
   test('follows playback to the next poem', () => {
     const { player, position } = startListening();
     player.emitUpdate('ended');

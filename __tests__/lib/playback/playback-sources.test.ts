@@ -168,6 +168,18 @@ test('deleting the file of a paused track unloads it and keeps the position', ()
   expect(player.getSource()).toBeNull();
 });
 
+test('a file that is deleted and downloaded again clears its failed status', async () => {
+  const { playback, player, deleteTrack, downloadTrack } = startTestPlayback({
+    localTracks: [track],
+  });
+  playback.play(track);
+  player.emitError();
+  player.emitError();
+  deleteTrack(track);
+  await downloadTrack(track);
+  expect(playback.getState().status).toBe('paused');
+});
+
 test('a change to another download does not reload the playing file', async () => {
   const { player, connection, downloadTrack } = startLocalPlayback();
   connection.replaceState('wifi');
