@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { emitEvent, type FakeServices, renderApp } from '@/__tests__/support/render-app';
 import { bookPackage, freePoem } from '@/__tests__/support/sample-content';
-import { getButton, openPoem, pressButton, queryButton, selectRange } from '@/__tests__/support/screen';
+import {
+  getButton,
+  openPoem,
+  pressButton,
+  queryButton,
+  selectRange,
+} from '@/__tests__/support/screen';
 import { t } from '@/locales/i18n';
 
 test('a selection offers no Repeat when the track has no cues', async () => {
