@@ -10,8 +10,8 @@ export type RouteParams = {
   Search: undefined;
   Glossary: undefined;
   GlossaryEntry: { glossId: string };
-  /** `sectionId` is the section to expand. */
-  Downloads: { sectionId: string } | undefined;
+  /** Opens at the row of `poemId`. */
+  Downloads: { poemId: string } | undefined;
   Settings: undefined;
   About: undefined;
 };

@@ -1,5 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { createDownloadQueue, type DownloadQueue } from '@/lib/downloads/download-queue';
+import { createValueStore } from '@/lib/store/store';
 import { getAudioUrl } from '@/services/api/audio-url';
 import { useBook } from './BookContext';
 import { useServices } from './ServicesContext';
@@ -12,6 +14,8 @@ export function DownloadsProvider({ children }: PropsWithChildren): ReactNode {
   const book = useBook();
   const { audioFiles, connection, mediaUrl } = useServices();
   const { downloads, settings, entitlement } = useUserData();
+  // iOS's `inactive` state, as under Control Center, keeps the network, so it counts as active.
+  const [isAppActive] = useState(() => createValueStore(AppState.currentState !== 'background'));
   const [queue] = useState(() =>
     createDownloadQueue({
       book,
@@ -20,11 +24,19 @@ export function DownloadsProvider({ children }: PropsWithChildren): ReactNode {
       settings,
       entitlement,
       connection,
+      isAppActive,
       getDownloadUrl: (track) => getAudioUrl(mediaUrl, track.objectKey),
     }),
   );
 
-  useEffect(() => queue.start(), [queue]);
+  useEffect(() => queue.subscribeToDependencies(), [queue]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      isAppActive.replaceState(appState !== 'background'),
+    );
+    return () => subscription.remove();
+  }, [isAppActive]);
 
   return <DownloadsContext value={queue}>{children}</DownloadsContext>;
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { sampleBook } from '@/__tests__/support/books';
 import {
@@ -5,6 +6,8 @@ import {
   emitEvent,
   type FakeServices,
   renderApp,
+  restartApp,
+  setAppState,
 } from '@/__tests__/support/render-app';
 import {
   bookPackage,
@@ -17,6 +20,7 @@ import {
 import { completePurchase, getButton, pressButton, queryButton } from '@/__tests__/support/screen';
 import { formatPoemName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
+import { createDoneDownload } from '@/lib/downloads/download';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 
@@ -51,9 +55,14 @@ describe('a download started in Section', () => {
     expect(screen.getByText('۶۴٪')).toBeOnTheScreen();
   });
 
-  test('pauses and resumes from its button', async () => {
+  test('pauses from its button', async () => {
     await pressButton(formatActionLabel('pause'));
+
     expect(files.isTransferring(track)).toBe(false);
+  });
+
+  test('resumes from its button', async () => {
+    await pressButton(formatActionLabel('pause'));
 
     await pressButton(formatActionLabel('resume'));
 
@@ -70,6 +79,33 @@ describe('a download started in Section', () => {
     await emitEvent(() => files.failTransfer(track, 'server'));
 
     await pressButton(formatActionLabel('retry'));
+
+    expect(files.isTransferring(track)).toBe(true);
+  });
+
+  test('keeps its percentage across a restart', async () => {
+    await emitEvent(() => files.emitProgress(track, 0.78));
+    await pressButton(formatActionLabel('pause'));
+
+    await restartApp({ services: { ...createFakeServices(), audioFiles: files } });
+    await pressButton(freeSection.title);
+
+    expect(screen.getByText(t('downloads.status.paused', { percent: '۷۸٪' }))).toBeOnTheScreen();
+  });
+
+  test('stays queued after a network error in the background', async () => {
+    await setAppState('background');
+
+    await emitEvent(() => files.failTransfer(track, 'network'));
+
+    expect(screen.getByText(t('downloads.status.queued'))).toBeOnTheScreen();
+  });
+
+  test('continues when the app returns from the background', async () => {
+    await setAppState('background');
+    await emitEvent(() => files.failTransfer(track, 'network'));
+
+    await setAppState('active');
 
     expect(files.isTransferring(track)).toBe(true);
   });
@@ -108,13 +144,42 @@ test('Downloads shows the used space', async () => {
   expect(screen.getByText('۱ مگابایت')).toBeOnTheScreen();
 });
 
-test('pausing a section stops all of its transfers', async () => {
+test('the used space includes partial files', async () => {
+  const services = createFakeServices();
+  services.audioFiles.addPartialFile(track, 0.25);
+  await renderApp({ services });
+
+  await pressButton(t('downloads.title'));
+
+  expect(screen.getByText('۲۵۰ کیلوبایت')).toBeOnTheScreen();
+});
+
+test('a phone restored with records and without files has nothing downloaded', async () => {
+  await renderApp({ storedData: { downloads: [createDoneDownload(track)] } });
+
+  await pressButton(t('downloads.title'));
+
+  expect(screen.getByText(t('downloads.emptyTitle'))).toBeOnTheScreen();
+});
+
+test('a complete file stays downloaded when the records are unreadable', async () => {
+  await AsyncStorage.setItem('toranj.downloads', '{');
+
+  await openDownloadsWithFile(freePoem);
+
+  expect(screen.getByText(t('downloads.onDevice', { total: 1 }))).toBeOnTheScreen();
+});
+
+test('a file that cannot be deleted shows a notice', async () => {
   const files = await openDownloadsWithFile(freePoem);
-  await pressButton(joinLabels(t('downloads.downloadSection'), freeSection.title));
+  jest.spyOn(files, 'removeFile').mockImplementation(() => {
+    throw new Error('EIO');
+  });
+  await pressButton(freeSection.title);
 
-  await pressButton(joinLabels(t('downloads.pauseSection'), freeSection.title));
+  await pressButton(formatActionLabel('delete'));
 
-  expect(files.listRunningTransfers()).toEqual([]);
+  expect(screen.getByText(t('downloads.deleteFailed', { total: 1 }))).toBeOnTheScreen();
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { FREE_ENTITLEMENT } from '@/lib/access/entitlement';
 import type { Book } from '@/lib/book/book';
 import type { AudioTrack } from '@/lib/book/book-package';
 import type { AudioFiles } from '@/lib/downloads/audio-files';
-import type { Download } from '@/lib/downloads/download';
+import { type Download, findDownload } from '@/lib/downloads/download';
 import { createDownloadQueue } from '@/lib/downloads/download-queue';
 import type { Connection } from '@/lib/network/connection';
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/settings/settings';
@@ -37,19 +37,21 @@ export function startTestQueue(files: AudioFiles, options: HarnessOptions = {}) 
   const settings = createValueStore({ ...DEFAULT_SETTINGS, ...options.settings });
   const entitlement = createValueStore({ ...FREE_ENTITLEMENT, full: isFull });
   const connection = createValueStore(options.connection ?? 'wifi');
-  const dependencies = { book, records, settings, entitlement, connection };
+  const isAppActive = createValueStore(true);
+  const dependencies = { book, records, settings, entitlement, connection, isAppActive };
   const getUrl = (track: AudioTrack) => `${baseUrl}/audio/${track.objectKey}`;
   const queue = createDownloadQueue({ ...dependencies, files, getDownloadUrl: getUrl });
-  const stopQueue = queue.start();
+  const stopQueue = queue.subscribeToDependencies();
   teardowns.push(stopQueue);
+  const getDownload = (track: AudioTrack) => findDownload(queue.getState(), track.id);
   return {
     ...dependencies,
     queue,
     stopQueue,
     getUrl,
-    getDownload: (track: AudioTrack) => queue.getState().get(track.id),
-    getStates: (tracks: AudioTrack[]) =>
-      tracks.map((track) => queue.getState().get(track.id)?.state ?? 'none'),
+    getDownload,
+    getReceivedBytes: (track: AudioTrack) => queue.receivedBytes.getState()[track.id] ?? 0,
+    getStates: (tracks: AudioTrack[]) => tracks.map((track) => getDownload(track)?.state ?? 'none'),
     updateSettings: (changes: Partial<Settings>) =>
       settings.replaceState({ ...settings.getState(), ...changes }),
     setFullVersion: (full: boolean) => entitlement.replaceState({ ...FREE_ENTITLEMENT, full }),
@@ -65,9 +67,9 @@ export function startFakeQueue(options: FakeHarnessOptions = {}) {
     ...harness,
     files,
     async downloadTrack(track: AudioTrack) {
-      harness.queue.enqueue([track]);
+      harness.queue.enqueueDownloads([track]);
       await files.completeTransfer(track);
     },
-    deleteTrack: (track: AudioTrack) => harness.queue.remove(track.id),
+    deleteTrack: (track: AudioTrack) => harness.queue.removeDownloads([track]),
   };
 }

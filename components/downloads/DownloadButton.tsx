@@ -5,15 +5,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
-import { useDownloadQueue } from '@/contexts/DownloadsContext';
-import { useDownload } from '@/hooks/use-download';
+import { useDownload, useRunDownloadAction } from '@/hooks/use-download';
 import { formatPoemName } from '@/lib/book/book-labels';
 import type { AudioTrack } from '@/lib/book/book-package';
+import { getPrimaryAction } from '@/lib/downloads/download-actions';
 import type { DownloadStatus } from '@/lib/downloads/download-status';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import type { ColorName } from '@/theme/tokens';
-import { PRIMARY_ACTIONS, runDownloadAction } from './download-actions';
 import { formatDownloadStatus, formatPercent } from './download-labels';
 
 type IconStatus = Exclude<DownloadStatus, 'downloading'>;
@@ -31,15 +30,15 @@ const STATUS_ICONS: Record<IconStatus, { name: IconName; color: ColorName }> = {
 /** Shows a track's download status. A finished one opens Downloads, so one tap never deletes it. */
 export function DownloadButton({ track }: { track: AudioTrack }): ReactNode {
   const navigation = useNavigation();
-  const queue = useDownloadQueue();
+  const runAction = useRunDownloadAction(track);
   const poem = useBook().getPoem(track.poemId);
   const download = useDownload(track.id);
-  const { status } = download;
-  const action = status === 'done' ? 'manage' : PRIMARY_ACTIONS[status];
+  const { status, percent } = download;
+  const action = getPrimaryAction(status, percent) ?? 'manage';
 
   function handlePress(): void {
-    if (action === 'manage') navigation.navigate('Downloads', { sectionId: poem.sectionId });
-    else runDownloadAction(queue, track, action);
+    if (action === 'manage') navigation.navigate('Downloads', { poemId: poem.id });
+    else runAction(action);
   }
 
   return (
@@ -54,7 +53,7 @@ export function DownloadButton({ track }: { track: AudioTrack }): ReactNode {
     >
       {status === 'downloading' ? (
         <AppText variant="captionStrong" color="accentText" isCompact>
-          {formatPercent(download.progress)}
+          {formatPercent(percent)}
         </AppText>
       ) : (
         <Icon size={22} {...STATUS_ICONS[status]} />

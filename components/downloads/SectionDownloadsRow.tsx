@@ -8,11 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useDownloadQueue } from '@/contexts/DownloadsContext';
+import { getTotalBytes } from '@/lib/downloads/download-status';
 import type { SectionDownloads } from '@/lib/downloads/section-downloads';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SPACING } from '@/theme/tokens';
 import { formatSize } from './download-labels';
+import { SectionNotes } from './SectionNotes';
 
 interface SectionDownloadsRowProps {
   summary: SectionDownloads;
@@ -40,24 +42,28 @@ export function SectionDownloadsRow({
     );
   }
   return (
-    <View style={styles.row}>
-      <ListRow
-        title={section.title}
-        detail={detail}
-        aria-expanded={isExpanded}
-        onPress={onToggle}
-        style={styles.titles}
-      />
-      <SectionAction summary={summary} onEnqueue={isExpanded ? undefined : onToggle} />
-      <IconButton
-        aria-hidden
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        size={18}
-        color="textSubtle"
-        label={section.title}
-        onPress={onToggle}
-      />
-    </View>
+    <>
+      <View style={styles.row}>
+        <ListRow
+          title={section.title}
+          detail={detail}
+          aria-expanded={isExpanded}
+          onPress={onToggle}
+          style={styles.titles}
+        />
+        <SectionAction summary={summary} onEnqueue={isExpanded ? undefined : onToggle} />
+        <IconButton
+          aria-hidden
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color="textSubtle"
+          label={section.title}
+          onPress={onToggle}
+        />
+      </View>
+      {/* Above expanded rows, a note that appears would move their buttons. */}
+      {!isExpanded && <SectionNotes summary={summary} />}
+    </>
   );
 }
 
@@ -68,25 +74,22 @@ interface SectionActionProps {
 
 function SectionAction({ summary, onEnqueue }: SectionActionProps): ReactNode {
   const queue = useDownloadQueue();
-  const { section, isLocked, tracks, doneCount, activeTracks } = summary;
+  const { section, isLocked, tracks, doneCount, activeCount } = summary;
   if (isLocked) return <DisclosureIcon isLocked />;
-  if (doneCount === tracks.length)
+  if (doneCount === tracks.length) {
     return <Icon name="checkmark-circle" size={22} color="success" />;
+  }
 
-  const isRunning = doneCount + activeTracks.length === tracks.length;
+  const isRunning = activeCount > 0;
   const label = isRunning ? t('downloads.pauseSection') : t('downloads.downloadSection');
   const enqueueTracks = (): void => {
-    queue.enqueue(tracks);
+    queue.enqueueDownloads(tracks);
     onEnqueue?.();
-  };
-  const pauseTracks = (): void => {
-    // Last to first, or each pause would start the next queued track.
-    for (const track of [...activeTracks].reverse()) queue.pause(track.id);
   };
   return (
     <Control
       label={joinLabels(label, section.title)}
-      onPress={isRunning ? pauseTracks : enqueueTracks}
+      onPress={isRunning ? () => queue.pauseDownloads(tracks) : enqueueTracks}
       style={styles.action}
     >
       <Badge label={label} />
@@ -96,7 +99,7 @@ function SectionAction({ summary, onEnqueue }: SectionActionProps): ReactNode {
 
 function formatSummary({ isLocked, tracks, doneCount }: SectionDownloads): string {
   if (isLocked) return t('common.fullVersion');
-  if (doneCount === 0) return formatSize(tracks.reduce((bytes, track) => bytes + track.bytes, 0));
+  if (doneCount === 0) return formatSize(getTotalBytes(tracks));
   return t('downloads.sectionProgress', { done: doneCount, total: tracks.length });
 }
 

@@ -6,6 +6,8 @@ import { type Fault, sendFixture } from './send-fixture';
 interface FixtureRequest {
   objectKey: string;
   range: string | undefined;
+  /** The length of the part of the file that the response carries. */
+  sentBytes: number;
 }
 
 export interface FixtureServer {
@@ -29,10 +31,9 @@ export async function startFixtureServer(
   app.get('/audio/:objectKey', (request, response) => {
     const { objectKey } = request.params;
     const content = contentsByKey.get(objectKey);
-    requests.push({ objectKey, range: request.headers.range });
     response.set({ 'Access-Control-Allow-Origin': '*', 'Cache-Control': 'no-store' });
-    if (content === undefined) response.sendStatus(404);
-    else sendFixture(request, response, content, faultsByKey.get(objectKey) ?? null);
+    const sentBytes = sendFixture(request, response, content, faultsByKey.get(objectKey) ?? null);
+    requests.push({ objectKey, range: request.headers.range, sentBytes });
   });
 
   const server = app.listen(0, '127.0.0.1');

@@ -11,21 +11,25 @@ export type Fault =
   | { type: 'corrupt' }
   | { type: 'error'; statusCode: number };
 
-/** Sends `content`, or its first requested range, with `fault` applied. */
+/** Sends `content`, or its first requested range, with `fault` applied. Returns the byte count. */
 export function sendFixture(
   request: Request,
   response: Response,
-  content: Uint8Array,
+  content: Uint8Array | undefined,
   fault: Fault | null,
-): void {
+): number {
+  if (content === undefined) {
+    response.sendStatus(404);
+    return 0;
+  }
   if (fault?.type === 'error') {
     response.sendStatus(fault.statusCode);
-    return;
+    return 0;
   }
   const ranges = request.range(content.length);
   if (typeof ranges === 'number') {
     response.set('Content-Range', `bytes */${content.length}`).sendStatus(416);
-    return;
+    return 0;
   }
   const range = ranges?.[0];
   const body = range ? content.subarray(range.start, range.end + 1) : content;
@@ -36,6 +40,7 @@ export function sendFixture(
   response.type(extname(request.path));
   response.set({ 'Accept-Ranges': 'bytes', 'Content-Length': String(body.length) });
   sendBody(response, body, fault);
+  return fault && 'afterBytes' in fault ? Math.min(fault.afterBytes, body.length) : body.length;
 }
 
 function sendBody(response: Response, body: Uint8Array, fault: Fault | null): void {

@@ -1,52 +1,74 @@
 import type { Page } from '@playwright/test';
-import { TEST_DATE } from '@/__tests__/support/stored-data';
+import { createPosition } from '@/__tests__/support/stored-data';
 import { getButton, setOverride } from '@/e2e/support/app';
 import { book, freeSection } from '@/e2e/support/book';
-import type { Download } from '@/lib/downloads/download';
+import { AUDIO_URL, freeTracks, getTrackButton, storeAudioFiles } from '@/e2e/support/downloads';
+import type { AudioTrack } from '@/lib/book/book-package';
+import { createFailedDownload } from '@/lib/downloads/download';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
-const AUDIO_URL = '**/audio/*';
-const tracks = book.audioTracks.filter((track) => freeSection.poemIds.includes(track.poemId));
+const [runningTrack, failedTrack, ...otherTracks] = freeTracks;
+const lastTrack = freeTracks[freeTracks.length - 1];
+const options = { storedData: { downloads: [createFailedDownload(failedTrack, 'server')] } };
 
-function createDownload(trackIndex: number, fields: Partial<Download>): Download {
-  const { id: audioId, sha256 } = tracks[trackIndex];
-  const defaults = { state: 'queued', progress: 0, localPath: null, error: null } as const;
-  return { audioId, sha256, updatedAt: TEST_DATE, ...defaults, ...fields };
-}
-
-const downloads = [
-  createDownload(1, { state: 'paused' }),
-  createDownload(2, { state: 'failed', error: 'diskFull' }),
-];
-
-/** Downloads the first track, and starts another whose response never arrives. */
-async function startDownloads(page: Page) {
-  await getButton(page, freeSection.title).tap();
-  await getButton(page, t('downloads.action.download')).tap();
-  await getButton(page, t('downloads.action.manage')).waitFor();
+/** Stores two partial files and a complete one. Later responses never arrive. */
+async function prepareDownloads(page: Page) {
+  await storeAudioFiles(page, [
+    [runningTrack, 0.64],
+    [failedTrack, 0.9],
+    ...otherTracks.slice(0, 1).map((track): [AudioTrack, number] => [track, 1]),
+  ]);
   await page.route(AUDIO_URL, () => {});
-  await getButton(page, t('downloads.action.download')).tap();
-}
-
-async function openActiveDownloads(page: Page) {
-  await startDownloads(page);
-  await getButton(page, t('downloads.action.manage')).tap();
 }
 
 const openDownloads = (page: Page) => getButton(page, t('downloads.title')).tap();
+const tapSection = (page: Page) => getButton(page, freeSection.title).tap();
 
-captureScene('section-downloads', { storedData: { downloads } }, startDownloads);
-captureScene('downloads', { storedData: { downloads } }, openActiveDownloads);
+async function openPausedDownloads(page: Page) {
+  await prepareDownloads(page);
+  await openDownloads(page);
+  await tapSection(page);
+}
+
+async function openActiveDownloads(page: Page) {
+  await openPausedDownloads(page);
+  await getTrackButton(page, 'resume', runningTrack).tap();
+}
+
+captureScene('downloads', options, openActiveDownloads);
+captureScene('downloads-paused', options, openPausedDownloads);
 captureScene('downloads-empty', {}, openDownloads);
 captureScene('downloads-no-tracks', { overrides: 'book=no-tracks' }, openDownloads);
 
-captureScene('downloads-waiting', {}, async (page) => {
-  await openActiveDownloads(page);
-  await setOverride(page, 'connection=cellular');
+captureScene('section-downloads', options, async (page) => {
+  await prepareDownloads(page);
+  await tapSection(page);
+  await getTrackButton(page, 'resume', runningTrack).tap();
 });
 
-captureScene('downloads-delete-all', {}, async (page) => {
+captureScene('downloads-waiting', options, async (page) => {
   await openActiveDownloads(page);
+  await setOverride(page, 'connection=cellular');
+  await tapSection(page);
+});
+
+captureScene(
+  'downloads-row',
+  { storedData: { position: createPosition(book.getPoem(lastTrack.poemId), 0) } },
+  async (page) => {
+    await storeAudioFiles(page, [[lastTrack, 1]]);
+    await getButton(page, t('home.continueReading')).tap();
+    await getTrackButton(page, 'manage', lastTrack).tap();
+  },
+);
+
+captureScene('downloads-delete-section', options, async (page) => {
+  await openPausedDownloads(page);
+  await getButton(page, t('downloads.deleteSection')).tap();
+});
+
+captureScene('downloads-delete-all', options, async (page) => {
+  await openPausedDownloads(page);
   await getButton(page, t('downloads.deleteAll')).tap();
 });

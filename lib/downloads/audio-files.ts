@@ -1,3 +1,4 @@
+import { reportError } from '@/lib/errors/report-error';
 import type { DownloadError } from './download';
 
 export interface StoredFile {
@@ -8,18 +9,10 @@ export interface StoredFile {
 export interface TransferRequest {
   url: string;
   path: string;
+  /** Aborting it stops the transfer. It is not yet aborted when the transfer starts. */
+  signal: AbortSignal;
   /** `receivedBytes` counts from the start of the file, also after a resume. */
   onProgress(receivedBytes: number): void;
-}
-
-export interface Transfer {
-  /**
-   * Starts or resumes the transfer, and resolves with null once the file is complete. Aborting
-   * `signal` pauses it, and the result of that run is then meaningless.
-   */
-  run(signal: AbortSignal): Promise<DownloadError | null>;
-  /** Cancels the transfer and releases its resources. The caller removes the file. */
-  dispose(): void;
 }
 
 /** The files in `AUDIO_DIRECTORY`. Every path is relative to the document directory. */
@@ -27,8 +20,15 @@ export interface AudioFiles {
   listFiles(): StoredFile[];
   /** Returns a URI that the player accepts, or null when the file does not exist. */
   findUri(path: string): string | null;
+  /** Returns 0 when the file does not exist. */
+  getFileBytes(path: string): number;
   getFreeBytes(): number;
-  createTransfer(request: TransferRequest): Transfer;
+  /**
+   * Fetches the bytes that the file at `path` lacks, and resolves with null when it is complete or
+   * `signal` stopped it. An unfinished transfer leaves as much of the file as the platform can
+   * resume. The file can change until the promise settles, also after an abort.
+   */
+  transferFile(request: TransferRequest): Promise<DownloadError | null>;
   /** Resolves with the digest in lower-case hexadecimal. */
   computeSha256(path: string): Promise<string>;
   /** Replaces any file at `destinationPath`. */
@@ -42,12 +42,13 @@ export function tryRemoveFile(files: AudioFiles, path: string): boolean {
   try {
     files.removeFile(path);
     return true;
-  } catch {
+  } catch (error) {
+    reportError(`remove the file at path ${path}`, error);
     return false;
   }
 }
 
-/** 416 is no error: it answers a resume that starts after the last byte. */
+/** 416 answers a resume that starts after the last byte, so the checksum decides the result. */
 export function classifyHttpError(statusCode: number): DownloadError | null {
   if (statusCode === 416) return null;
   return statusCode === 404 ? 'notFound' : 'server';

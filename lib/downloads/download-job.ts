@@ -1,97 +1,84 @@
 import type { AudioTrack } from '@/lib/book/book-package';
+import { reportError } from '@/lib/errors/report-error';
 import { createStallTimer } from '@/lib/timers/stall-timer';
-import { type AudioFiles, tryRemoveFile } from './audio-files';
+import { type AudioFiles, type TransferRequest, tryRemoveFile } from './audio-files';
 import type { DownloadError } from './download';
-import { createTemporaryPath, getLocalPath } from './download-paths';
+import { getLocalPath, getPartialPath } from './download-paths';
 
-interface DownloadJobOptions {
+interface DownloadJob extends Omit<TransferRequest, 'path'> {
   track: AudioTrack;
-  url: string;
   files: AudioFiles;
-  /** `progress` is between 0 and 1, rounded down to a whole percent. */
-  onProgress(progress: number): void;
-  /** `error` is null when the verified file is at its final path. */
-  onSettled(error: DownloadError | null): void;
 }
 
-/** Transfers, verifies and moves one file. It calls back only while running, and asynchronously. */
-export interface DownloadJob {
-  /** Starts or resumes the job. Does nothing when it is running. */
-  run(): void;
-  /** Stops the job and keeps the received bytes. */
-  suspend(): void;
-  /** Stops the job and removes its temporary file. */
-  dispose(): void;
+export type JobResult = 'done' | 'aborted' | DownloadError;
+
+/**
+ * Completes the partial file of `job.track`, verifies it and moves it to its final path. Of the
+ * errors, only `checksum` removes the partial file. Never rejects.
+ */
+export async function runDownloadJob(job: DownloadJob): Promise<JobResult> {
+  const { track, files, signal } = job;
+  try {
+    const error = (await completePartialFile(job)) ?? (await verifyPartialFile(job));
+    if (signal.aborted) return 'aborted';
+    if (error === 'checksum') tryRemoveFile(files, getPartialPath(track));
+    if (error !== null) return error;
+    files.moveFile(getPartialPath(track), getLocalPath(track));
+    return 'done';
+  } catch (error) {
+    reportError(`store the file of audioId ${track.id}`, error);
+    return signal.aborted ? 'aborted' : 'storage';
+  }
 }
 
-export function createDownloadJob(options: DownloadJobOptions): DownloadJob {
-  const { track, url, files, onProgress, onSettled } = options;
-  const temporaryPath = createTemporaryPath(track);
-  const transfer = files.createTransfer({ url, path: temporaryPath, onProgress: handleProgress });
-  const stallTimer = createStallTimer(() => onSettled('timeout'));
-  let currentRun: AbortController | null = null;
-  let remainingBytes = track.bytes;
+async function completePartialFile(job: DownloadJob): Promise<DownloadError | null> {
+  if (getMissingBytes(job) <= 0) return null;
+  if (isDiskFull(job)) return 'diskFull';
+  const error = await transferWithLimits(job);
+  // The platforms report a failed write with the same error code as a failed connection.
+  return error === 'network' && isDiskFull(job) ? 'diskFull' : error;
+}
+
+/** Stops the transfer when it stalls, or when its body is longer than the track. */
+async function transferWithLimits(job: DownloadJob): Promise<DownloadError | null> {
+  const { track, url, files, signal, onProgress } = job;
+  const transfer = new AbortController();
+  const stallTimer = createStallTimer(() => stopTransfer('timeout'));
+  let limitError: DownloadError | null = null;
+
+  function stopTransfer(error: DownloadError | null): void {
+    limitError = error;
+    transfer.abort();
+  }
 
   function handleProgress(receivedBytes: number): void {
-    if (currentRun === null) return;
-    remainingBytes = track.bytes - receivedBytes;
-    // A body longer than the track cannot match its sha256, and must not fill the disk.
-    if (remainingBytes < 0) {
-      onSettled('checksum');
-      return;
-    }
     stallTimer.restart();
-    onProgress(Math.floor((receivedBytes * 100) / track.bytes) / 100);
+    if (receivedBytes > track.bytes) stopTransfer('checksum');
+    else onProgress(receivedBytes);
   }
 
-  function isDiskFull(): boolean {
-    return files.getFreeBytes() < remainingBytes;
-  }
+  signal.addEventListener('abort', () => stopTransfer(null));
+  stallTimer.restart();
+  const path = getPartialPath(track);
+  const transferError = await files
+    .transferFile({ url, path, signal: transfer.signal, onProgress: handleProgress })
+    .finally(stallTimer.stop);
+  return limitError ?? transferError;
+}
 
-  async function transferFile(signal: AbortSignal): Promise<DownloadError | null> {
-    if (isDiskFull()) return 'diskFull';
-    stallTimer.restart();
-    const error = await transfer.run(signal);
-    // The platforms report a failed write with the same error code as a failed connection.
-    return error === 'network' && isDiskFull() ? 'diskFull' : error;
-  }
+async function verifyPartialFile({
+  track,
+  files,
+  signal,
+}: DownloadJob): Promise<'checksum' | null> {
+  if (signal.aborted) return null;
+  return (await files.computeSha256(getPartialPath(track))) === track.sha256 ? null : 'checksum';
+}
 
-  async function downloadFile(signal: AbortSignal): Promise<DownloadError | null> {
-    const error = await transferFile(signal);
-    if (error !== null || signal.aborted) return error;
-    stallTimer.stop();
-    return (await files.computeSha256(temporaryPath)) === track.sha256 ? null : 'checksum';
-  }
+function getMissingBytes({ track, files }: DownloadJob): number {
+  return track.bytes - files.getFileBytes(getPartialPath(track));
+}
 
-  function moveToFinalPath(): DownloadError | null {
-    try {
-      files.moveFile(temporaryPath, getLocalPath(track));
-      return null;
-    } catch {
-      return 'storage';
-    }
-  }
-
-  async function run(): Promise<void> {
-    if (currentRun !== null) return;
-    currentRun = new AbortController();
-    const { signal } = currentRun;
-    const error = await downloadFile(signal).catch((): DownloadError => 'storage');
-    if (!signal.aborted) onSettled(error ?? moveToFinalPath());
-  }
-
-  function suspend(): void {
-    stallTimer.stop();
-    currentRun?.abort();
-    currentRun = null;
-  }
-
-  function dispose(): void {
-    transfer.dispose();
-    suspend();
-    // A file that cannot be removed now is removed as an orphan at the next launch.
-    tryRemoveFile(files, temporaryPath);
-  }
-
-  return { run, suspend, dispose };
+function isDiskFull(job: DownloadJob): boolean {
+  return job.files.getFreeBytes() < getMissingBytes(job);
 }

@@ -3,8 +3,6 @@ import type { AudioTrack } from '@/lib/book/book-package';
 /** Relative to the document directory. It holds downloads and nothing else. */
 export const AUDIO_DIRECTORY = 'audio';
 
-let temporaryFileCount = 0;
-
 /**
  * Only a verified file gets this path, and the path contains its sha256, so the file is identified
  * without a record. The extension is kept because iOS selects the decoder by it.
@@ -14,8 +12,7 @@ export function getLocalPath(track: AudioTrack): string {
   return `${AUDIO_DIRECTORY}/${track.id}-${track.sha256}${extension}`;
 }
 
-/** Unique per call: a cancelled native transfer can still write after its successor has started. */
-export function createTemporaryPath(track: AudioTrack): string {
-  temporaryFileCount += 1;
-  return `${getLocalPath(track)}.${temporaryFileCount}.part`;
+/** Holds the received bytes until they are complete and verified. */
+export function getPartialPath(track: AudioTrack): string {
+  return `${getLocalPath(track)}.part`;
 }

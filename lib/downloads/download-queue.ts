@@ -4,7 +4,7 @@ import type { Book } from '@/lib/book/book';
 import type { AudioTrack } from '@/lib/book/book-package';
 import type { Connection } from '@/lib/network/connection';
 import type { Settings } from '@/lib/settings/settings';
-import { createValueStore, type ReadonlyStore, type ValueStore } from '@/lib/store/store';
+import type { ReadonlyStore, ValueStore } from '@/lib/store/store';
 import { type AudioFiles, tryRemoveFile } from './audio-files';
 import {
   changeDownloadState,
@@ -12,182 +12,185 @@ import {
   createFailedDownload,
   createQueuedDownload,
   type Download,
-  type DownloadsById,
-  indexDownloads,
+  findDownload,
+  isDownloadActive,
+  isNetworkError,
+  upsertDownloads,
 } from './download';
-import { createDownloadJob, type DownloadJob } from './download-job';
+import type { JobResult } from './download-job';
+import { getPartialPath } from './download-paths';
 import {
   requeueNetworkFailures,
   requeueRunningDownloads,
   startQueuedDownloads,
 } from './download-schedule';
 import { isTransferAllowed } from './download-status';
+import { createJobRunner, type ReceivedBytes } from './job-runner';
 import { reconcileDownloads } from './reconcile-downloads';
 
 interface DownloadQueueDependencies {
   book: Book;
   files: AudioFiles;
-  /** The persisted records. They are replaced when a state changes, never on progress. */
+  /** The persisted records, in queue order. They are the state of the queue. */
   records: ValueStore<Download[]>;
   settings: ReadonlyStore<Settings>;
   entitlement: ReadonlyStore<Entitlement>;
   connection: ReadonlyStore<Connection>;
+  isAppActive: ReadonlyStore<boolean>;
   getDownloadUrl(track: AudioTrack): string;
 }
 
-export interface DownloadQueue extends ReadonlyStore<DownloadsById> {
+export interface DownloadQueue extends ReadonlyStore<Download[]> {
+  receivedBytes: ReadonlyStore<ReceivedBytes>;
   /** Also resumes paused tracks and retries failed ones. Ignores locked and done tracks. */
-  enqueue(tracks: AudioTrack[]): void;
-  pause(audioId: string): void;
-  /** Cancels the job, and deletes the file and the record. */
-  remove(audioId: string): void;
-  removeAll(): void;
+  enqueueDownloads(tracks: AudioTrack[]): void;
+  /** Ignores tracks that are neither queued nor downloading. */
+  pauseDownloads(tracks: AudioTrack[]): void;
+  /** Returns the tracks whose file could not be deleted. Their records stay. */
+  removeDownloads(tracks: AudioTrack[]): AudioTrack[];
   findLocalUri(track: AudioTrack): string | null;
   /** Reconciles the records with the disk and runs jobs until the returned teardown is called. */
-  start(): () => void;
+  subscribeToDependencies(): () => void;
 }
 
 export function createDownloadQueue(dependencies: DownloadQueueDependencies): DownloadQueue {
-  const { book, files, records, settings, entitlement, connection } = dependencies;
-  const { replaceState, ...store } = createValueStore(indexDownloads(records.getState()));
-  const jobs = new Map<string, DownloadJob>();
-  let isStarted = false;
+  const { book, files, settings, entitlement, connection, isAppActive } = dependencies;
+  const { replaceState, ...records } = dependencies.records;
+  const { getDownloadUrl } = dependencies;
+  const jobs = createJobRunner({ files, getDownloadUrl, onSettled: handleJobResult });
+  /** While `held`, the running jobs continue and no other starts. */
+  let mode: 'stopped' | 'running' | 'held' = 'stopped';
 
-  function listDownloads(): Download[] {
-    return [...store.getState().values()];
+  function findRecord(track: AudioTrack): Download | undefined {
+    return findDownload(records.getState(), track.id);
   }
 
-  function isTrackAccessible(track: AudioTrack | undefined): boolean {
-    return track !== undefined && isPoemAccessible(book, track.poemId, entitlement.getState());
+  function listTracks(predicate: (download: Download) => boolean): AudioTrack[] {
+    const downloads = records.getState().filter(predicate);
+    return downloads.flatMap(({ audioId }) => book.findTrack(audioId) ?? []);
+  }
+
+  function isTrackAccessible(track: AudioTrack): boolean {
+    return isPoemAccessible(book, track.poemId, entitlement.getState());
+  }
+
+  function scheduleDownloads(downloads: Download[]): Download[] {
+    const isAllowed = isTransferAllowed(connection.getState(), settings.getState().wifiOnly);
+    if (mode === 'stopped' || !isAllowed) return requeueRunningDownloads(downloads);
+    return mode === 'held' ? downloads : startQueuedDownloads(downloads);
   }
 
   /** Every state change passes through here: the records are scheduled, then the jobs follow. */
   function commitDownloads(downloads: Download[]): void {
-    const canRun =
-      isStarted && isTransferAllowed(connection.getState(), settings.getState().wifiOnly);
-    const scheduled = canRun ? startQueuedDownloads(downloads) : requeueRunningDownloads(downloads);
-    if (!hasSameRecords(store.getState(), scheduled)) {
-      replaceState(indexDownloads(scheduled));
-      records.replaceState(listDownloads());
+    const scheduled = scheduleDownloads(downloads);
+    if (!hasSameRecords(records.getState(), scheduled)) replaceState(scheduled);
+    jobs.setRunningTracks(listTracks(({ state }) => state === 'downloading'));
+  }
+
+  function commitChanges(changedDownloads: Download[]): void {
+    commitDownloads(upsertDownloads(records.getState(), changedDownloads));
+  }
+
+  function handleJobResult(track: AudioTrack, result: JobResult): void {
+    if (mode === 'stopped') return;
+    if (result === 'done') {
+      commitChanges([createDoneDownload(track)]);
+    } else if (result === 'aborted') {
+      // A stopping transfer can write its partial file again after `removeDownloads` deleted it.
+      if (findRecord(track) === undefined) tryRemoveFile(files, getPartialPath(track));
+      commitDownloads(records.getState());
+    } else if (isNetworkError(result) && !isAppActive.getState()) {
+      // Android 15 blocks the network of a background app, with no connection event.
+      mode = 'held';
+      commitChanges([createQueuedDownload(track)]);
+    } else {
+      commitChanges([createFailedDownload(track, result)]);
     }
-    synchronizeJobs();
   }
 
-  /** A new record joins the end of the queue, and an existing one keeps its index. */
-  function upsertDownloads(downloads: Download[]): void {
-    commitDownloads([...indexDownloads([...listDownloads(), ...downloads]).values()]);
-  }
-
-  function synchronizeJobs(): void {
-    for (const [audioId, job] of jobs) {
-      const state = store.getState().get(audioId)?.state;
-      if (state === 'queued' || state === 'paused') job.suspend();
-      else if (state !== 'downloading') disposeJob(audioId);
-    }
-    for (const { audioId, state } of listDownloads()) {
-      const track = book.findTrack(audioId);
-      if (track && state === 'downloading') (jobs.get(audioId) ?? addJob(track)).run();
-    }
-  }
-
-  function addJob(track: AudioTrack): DownloadJob {
-    const job = createDownloadJob({
-      track,
-      url: dependencies.getDownloadUrl(track),
-      files,
-      onProgress: (progress) => publishProgress(track.id, progress),
-      onSettled: (error) =>
-        upsertDownloads([error ? createFailedDownload(track, error) : createDoneDownload(track)]),
-    });
-    jobs.set(track.id, job);
-    return job;
-  }
-
-  function disposeJob(audioId: string): void {
-    jobs.get(audioId)?.dispose();
-    jobs.delete(audioId);
-  }
-
-  function publishProgress(audioId: string, progress: number): void {
-    const download = store.getState().get(audioId);
-    if (download === undefined || download.progress === progress) return;
-    replaceState(new Map(store.getState()).set(audioId, { ...download, progress }));
-  }
-
-  function enqueue(tracks: AudioTrack[]): void {
+  function enqueueDownloads(tracks: AudioTrack[]): void {
     const downloads = tracks.filter(isTrackAccessible).map((track) => {
-      const download = store.getState().get(track.id) ?? createQueuedDownload(track);
+      const download = findRecord(track) ?? createQueuedDownload(track);
       const isStopped = download.state === 'paused' || download.state === 'failed';
       return isStopped ? changeDownloadState(download, 'queued') : download;
     });
-    upsertDownloads(downloads);
+    commitChanges(downloads);
   }
 
-  function pause(audioId: string): void {
-    const download = store.getState().get(audioId);
-    if (download?.state === 'queued' || download?.state === 'downloading') {
-      upsertDownloads([changeDownloadState(download, 'paused')]);
+  function pauseDownloads(tracks: AudioTrack[]): void {
+    const downloads = tracks.flatMap((track) => findRecord(track) ?? []).filter(isDownloadActive);
+    commitChanges(downloads.map((download) => changeDownloadState(download, 'paused')));
+  }
+
+  function removeDownloads(tracks: AudioTrack[]): AudioTrack[] {
+    const removedIds = new Set<string>();
+    for (const track of tracks) {
+      const path = findRecord(track)?.localPath ?? getPartialPath(track);
+      if (tryRemoveFile(files, path)) removedIds.add(track.id);
+      jobs.measurePartialFile(track);
     }
+    commitDownloads(records.getState().filter(({ audioId }) => !removedIds.has(audioId)));
+    const remainingTracks = tracks.filter((track) => !removedIds.has(track.id));
+    pauseDownloads(remainingTracks);
+    return remainingTracks;
   }
 
-  /** A file that cannot be deleted keeps its record, so its size stays in the total. */
-  function removeDownloads(shouldRemove: (download: Download) => boolean): void {
-    const remainingDownloads = new Map(store.getState());
-    for (const { audioId, localPath } of listDownloads().filter(shouldRemove)) {
-      if (localPath === null || tryRemoveFile(files, localPath)) remainingDownloads.delete(audioId);
-    }
-    commitDownloads([...remainingDownloads.values()]);
+  function listUnfinishedTracks(): AudioTrack[] {
+    return listTracks(({ state }) => state !== 'done');
   }
 
-  function isLockedJob({ audioId, state }: Download): boolean {
-    return state !== 'done' && !isTrackAccessible(book.findTrack(audioId));
+  function cancelLockedDownloads(): void {
+    removeDownloads(listUnfinishedTracks().filter((track) => !isTrackAccessible(track)));
   }
 
   function findLocalUri(track: AudioTrack): string | null {
-    const download = store.getState().get(track.id);
+    const download = findRecord(track);
     if (download?.sha256 !== track.sha256 || download.localPath === null) return null;
     return files.findUri(download.localPath);
   }
 
   /**
-   * The sockets of the previous network are closed, and their errors arrive either before or after
-   * this event. Both orders requeue the job.
+   * A change of network and time in the background both close sockets, whose errors arrive either
+   * before or after the event that reports the change. Both orders continue the download.
    */
-  function handleConnectionChange(): void {
-    for (const job of jobs.values()) job.suspend();
-    commitDownloads(requeueNetworkFailures(listDownloads()));
+  function reconnectTransfers(): void {
+    mode = 'running';
+    jobs.setRunningTracks([]);
+    commitDownloads(requeueNetworkFailures(records.getState()));
   }
 
-  function start(): () => void {
-    const downloads = reconcileDownloads(book, records.getState(), files);
-    isStarted = true;
-    commitDownloads(downloads.filter((download) => !isLockedJob(download)));
+  function subscribeToDependencies(): () => void {
+    commitDownloads(reconcileDownloads(book, records.getState(), files));
+    cancelLockedDownloads();
+    for (const track of listUnfinishedTracks()) jobs.measurePartialFile(track);
+    mode = 'running';
+    commitDownloads(records.getState());
     const unsubscribers = [
-      settings.subscribe(() => commitDownloads(listDownloads())),
-      entitlement.subscribe(() => removeDownloads(isLockedJob)),
-      connection.subscribe(handleConnectionChange),
+      settings.subscribe(() => commitDownloads(records.getState())),
+      entitlement.subscribe(cancelLockedDownloads),
+      connection.subscribe(reconnectTransfers),
+      isAppActive.subscribe((isActive) => {
+        if (isActive) reconnectTransfers();
+      }),
     ];
     return () => {
-      isStarted = false;
+      mode = 'stopped';
       for (const unsubscribe of unsubscribers) unsubscribe();
-      for (const audioId of jobs.keys()) disposeJob(audioId);
+      jobs.setRunningTracks([]);
     };
   }
 
   return {
-    ...store,
-    enqueue,
-    pause,
-    remove: (audioId) => removeDownloads((download) => download.audioId === audioId),
-    removeAll: () => removeDownloads(() => true),
+    ...records,
+    receivedBytes: jobs.receivedBytes,
+    enqueueDownloads,
+    pauseDownloads,
+    removeDownloads,
     findLocalUri,
-    start,
+    subscribeToDependencies,
   };
 }
 
-function hasSameRecords(downloadsById: DownloadsById, downloads: Download[]): boolean {
-  return (
-    downloadsById.size === downloads.length &&
-    downloads.every((download) => downloadsById.get(download.audioId) === download)
-  );
+function hasSameRecords(first: Download[], second: Download[]): boolean {
+  return first.length === second.length && first.every((record, index) => record === second[index]);
 }

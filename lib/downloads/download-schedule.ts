@@ -1,4 +1,4 @@
-import { changeDownloadState, type Download } from './download';
+import { changeDownloadState, type Download, isNetworkError } from './download';
 
 const MAX_RUNNING_DOWNLOADS = 2;
 
@@ -18,7 +18,7 @@ export function requeueRunningDownloads(downloads: Download[]): Download[] {
 }
 
 export function requeueNetworkFailures(downloads: Download[]): Download[] {
-  return requeueDownloads(downloads, ({ error }) => error === 'network' || error === 'timeout');
+  return requeueDownloads(downloads, ({ error }) => isNetworkError(error));
 }
 
 function requeueDownloads(

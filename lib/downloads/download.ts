@@ -8,7 +8,6 @@ export const downloadSchema = z.object({
   sha256: z.string(),
   /** A track without a record is in the state "none". */
   state: z.enum(['queued', 'downloading', 'paused', 'done', 'failed']),
-  progress: z.number().min(0).max(1),
   /** Relative to the document directory, whose absolute path changes between iOS app updates. */
   localPath: z.string().nullable(),
   error: z
@@ -19,15 +18,12 @@ export const downloadSchema = z.object({
 
 export type Download = z.infer<typeof downloadSchema>;
 export type DownloadError = NonNullable<Download['error']>;
-/** Keyed by `audioId`, in queue order. */
-export type DownloadsById = ReadonlyMap<string, Download>;
 
 export function createQueuedDownload(track: AudioTrack): Download {
   return {
     audioId: track.id,
     sha256: track.sha256,
     state: 'queued',
-    progress: 0,
     localPath: null,
     error: null,
     updatedAt: new Date().toISOString(),
@@ -36,22 +32,37 @@ export function createQueuedDownload(track: AudioTrack): Download {
 
 export function createDoneDownload(track: AudioTrack): Download {
   const localPath = getLocalPath(track);
-  return { ...createQueuedDownload(track), state: 'done', progress: 1, localPath };
+  return { ...createQueuedDownload(track), state: 'done', localPath };
 }
 
 export function createFailedDownload(track: AudioTrack, error: DownloadError): Download {
   return { ...createQueuedDownload(track), state: 'failed', error };
 }
 
-/** Returns `download` itself when it is already in `state`. */
 export function changeDownloadState(
   download: Download,
   state: 'queued' | 'downloading' | 'paused',
 ): Download {
-  if (download.state === state) return download;
   return { ...download, state, error: null, updatedAt: new Date().toISOString() };
 }
 
-export function indexDownloads(downloads: readonly Download[]): DownloadsById {
+export function isDownloadActive({ state }: Download): boolean {
+  return state === 'queued' || state === 'downloading';
+}
+
+export function isNetworkError(error: DownloadError | null): boolean {
+  return error === 'network' || error === 'timeout';
+}
+
+export function findDownload(downloads: Download[], audioId: string): Download | undefined {
+  return downloads.find((download) => download.audioId === audioId);
+}
+
+export function indexDownloads(downloads: Download[]): ReadonlyMap<string, Download> {
   return new Map(downloads.map((download) => [download.audioId, download]));
+}
+
+/** A new record is appended, and an existing one is replaced at its index. */
+export function upsertDownloads(downloads: Download[], changedDownloads: Download[]): Download[] {
+  return [...indexDownloads([...downloads, ...changedDownloads]).values()];
 }

@@ -1,58 +1,65 @@
 import type { Book } from '@/lib/book/book';
-import type { AudioTrack } from '@/lib/book/book-package';
+import { reportError } from '@/lib/errors/report-error';
 import { type AudioFiles, type StoredFile, tryRemoveFile } from './audio-files';
-import { createDoneDownload, type Download, indexDownloads } from './download';
-import { getLocalPath } from './download-paths';
-import { requeueRunningDownloads } from './download-schedule';
+import {
+  changeDownloadState,
+  createDoneDownload,
+  createQueuedDownload,
+  type Download,
+  findDownload,
+  upsertDownloads,
+} from './download';
+import { getLocalPath, getPartialPath } from './download-paths';
 
 /**
- * Returns the records that agree with the package and the disk, and removes every file that is not
- * a complete track. A complete file sets the state `done`, with or without a record.
+ * Returns the records that agree with the package and the disk, and removes every file that belongs
+ * to no track. A complete file is `done`, and a partial file without a record is `paused`.
  */
 export function reconcileDownloads(book: Book, records: Download[], files: AudioFiles): Download[] {
-  const currentRecords = requeueRunningDownloads(records)
-    .filter(({ audioId, sha256 }) => book.findTrack(audioId)?.sha256 === sha256)
-    .map(resetPartialProgress);
+  const currentRecords = records.filter(
+    ({ audioId, sha256 }) => book.findTrack(audioId)?.sha256 === sha256,
+  );
   const storedFiles = tryListFiles(files);
   if (storedFiles === null) return currentRecords;
 
-  const storedTracks = findStoredTracks(book, storedFiles);
-  removeOrphanFiles(files, storedFiles, storedTracks);
+  const bytesByPath = new Map(storedFiles.map(({ path, bytes }) => [path, bytes]));
+  const completeTracks = book.audioTracks.filter(
+    (track) => bytesByPath.get(getLocalPath(track)) === track.bytes,
+  );
+  const partialTracks = book.audioTracks.filter(
+    (track) => bytesByPath.has(getPartialPath(track)) && !completeTracks.includes(track),
+  );
+  const trackPaths = [...completeTracks.map(getLocalPath), ...partialTracks.map(getPartialPath)];
+  removeOrphanFiles(files, storedFiles, new Set(trackPaths));
 
-  const recordsById = indexDownloads(currentRecords);
-  const doneRecords = storedTracks.map((track) => {
-    const record = recordsById.get(track.id);
-    return record?.state === 'done' ? record : createDoneDownload(track);
-  });
-  const unfinishedRecords = currentRecords.filter(({ state }) => state !== 'done');
-  return [...indexDownloads([...unfinishedRecords, ...doneRecords]).values()];
-}
-
-/** A transfer cannot resume after the process ends. */
-function resetPartialProgress(download: Download): Download {
-  const isPartial = download.state !== 'done' && download.progress > 0;
-  return isPartial ? { ...download, progress: 0 } : download;
+  const completeIds = new Set(completeTracks.map(({ id }) => id));
+  const keptRecords = currentRecords.filter(
+    ({ audioId, state }) => state !== 'done' || completeIds.has(audioId),
+  );
+  return upsertDownloads(keptRecords, [
+    ...completeTracks
+      .filter((track) => findDownload(keptRecords, track.id)?.state !== 'done')
+      .map(createDoneDownload),
+    ...partialTracks
+      .filter((track) => findDownload(keptRecords, track.id) === undefined)
+      .map((track) => changeDownloadState(createQueuedDownload(track), 'paused')),
+  ]);
 }
 
 function tryListFiles(files: AudioFiles): StoredFile[] | null {
   try {
     return files.listFiles();
-  } catch {
+  } catch (error) {
+    reportError('list the audio files', error);
     return null;
   }
-}
-
-function findStoredTracks(book: Book, storedFiles: StoredFile[]): AudioTrack[] {
-  const bytesByPath = new Map(storedFiles.map(({ path, bytes }) => [path, bytes]));
-  return book.audioTracks.filter((track) => bytesByPath.get(getLocalPath(track)) === track.bytes);
 }
 
 function removeOrphanFiles(
   files: AudioFiles,
   storedFiles: StoredFile[],
-  storedTracks: AudioTrack[],
+  trackPaths: ReadonlySet<string>,
 ): void {
-  const trackPaths = new Set(storedTracks.map(getLocalPath));
   for (const { path } of storedFiles) {
     if (!trackPaths.has(path)) tryRemoveFile(files, path);
   }

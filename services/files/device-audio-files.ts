@@ -2,14 +2,16 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { type AudioFiles, formatDigest, type StoredFile } from '@/lib/downloads/audio-files';
 import { AUDIO_DIRECTORY } from '@/lib/downloads/download-paths';
-import { createDeviceTransfer } from './device-transfer';
+import { transferFile } from './device-transfer';
+import { readResumeState, removeResumeState, stripResumeSuffix } from './resume-state';
 
 export function createDeviceAudioFiles(): AudioFiles {
   return {
     listFiles,
     findUri,
+    getFileBytes,
     getFreeBytes,
-    createTransfer: createDeviceTransfer,
+    transferFile,
     computeSha256,
     moveFile,
     removeFile,
@@ -27,12 +29,18 @@ function listFiles(): StoredFile[] {
   return directory
     .list()
     .filter((entry) => entry instanceof File)
-    .map((file) => ({ path: `${AUDIO_DIRECTORY}/${file.name}`, bytes: file.size }));
+    .map((file) => stripResumeSuffix(`${AUDIO_DIRECTORY}/${file.name}`))
+    .map((path) => ({ path, bytes: getFileBytes(path) }));
 }
 
 function findUri(path: string): string | null {
   const file = getFile(path);
   return file.exists ? file.uri : null;
+}
+
+function getFileBytes(path: string): number {
+  const file = getFile(path);
+  return file.exists ? file.size : (readResumeState(path)?.receivedBytes ?? 0);
 }
 
 function getFreeBytes(): number {
@@ -51,4 +59,5 @@ function moveFile(sourcePath: string, destinationPath: string): void {
 function removeFile(path: string): void {
   const file = getFile(path);
   if (file.exists) file.delete();
+  removeResumeState(path);
 }

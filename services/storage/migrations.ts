@@ -15,3 +15,8 @@ export function migrateSettingsToV2(data: unknown): unknown {
 export function migrateFavoritesToV2(data: unknown): unknown {
   return data;
 }
+
+/** Version 2 has no `progress`, which is measured on disk. Parsing a record omits the field. */
+export function migrateDownloadsToV2(data: unknown): unknown {
+  return data;
+}

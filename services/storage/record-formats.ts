@@ -6,7 +6,12 @@ import { poemProgressSchema } from '@/lib/progress/poem-progress';
 import { readingPositionSchema } from '@/lib/reading/reading-position';
 import { recentQuerySchema } from '@/lib/search/recent-queries';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/lib/settings/settings';
-import { type Migration, migrateFavoritesToV2, migrateSettingsToV2 } from './migrations';
+import {
+  type Migration,
+  migrateDownloadsToV2,
+  migrateFavoritesToV2,
+  migrateSettingsToV2,
+} from './migrations';
 
 /** One storage key. Its value is the JSON text of `{ version, data }`. */
 export interface RecordFormat<Value> {
@@ -26,7 +31,10 @@ export const RECORD_FORMATS = {
     migrations: [migrateFavoritesToV2],
   },
   progress: createListFormat('progress', poemProgressSchema),
-  downloads: createListFormat('downloads', downloadSchema),
+  downloads: {
+    ...createListFormat('downloads', downloadSchema),
+    migrations: [migrateDownloadsToV2],
+  },
   recentQueries: createListFormat('recentQueries', recentQuerySchema),
   position: createFormat('position', readingPositionSchema.nullable(), null),
   entitlement: createFormat('entitlement', entitlementSchema, FREE_ENTITLEMENT),

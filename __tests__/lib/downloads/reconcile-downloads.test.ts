@@ -6,7 +6,7 @@ import {
   createFailedDownload,
   createQueuedDownload,
 } from '@/lib/downloads/download';
-import { createTemporaryPath, getLocalPath } from '@/lib/downloads/download-paths';
+import { getLocalPath, getPartialPath } from '@/lib/downloads/download-paths';
 import { reconcileDownloads } from '@/lib/downloads/reconcile-downloads';
 
 const [track, otherTrack] = freeTracks;
@@ -16,13 +16,20 @@ beforeEach(() => {
   files = createFakeAudioFiles();
 });
 
+test('reconcileDownloads keeps a partial file and its record', () => {
+  files.addPartialFile(track, 0.4);
+  const records = [createFailedDownload(track, 'network')];
+  expect(reconcileDownloads(audioBook, records, files)).toEqual(records);
+  expect(files.listFiles()).toEqual([{ path: getPartialPath(track), bytes: 400 }]);
+});
+
 test.each([
-  ['downloading', 'queued'],
-  ['paused', 'paused'],
-] as const)('reconcileDownloads turns a %s record into a %s one at 0', (state, expectedState) => {
-  const record = { ...createQueuedDownload(track), state, progress: 0.4 };
-  expect(reconcileDownloads(audioBook, [record], files)).toMatchObject([
-    { state: expectedState, progress: 0 },
+  ['no record', []],
+  ['a done record', [createDoneDownload(track)]],
+])('reconcileDownloads lists a partial file that has %s as paused', (_description, records) => {
+  files.addPartialFile(track, 1);
+  expect(reconcileDownloads(audioBook, records, files)).toMatchObject([
+    { audioId: track.id, state: 'paused' },
   ]);
 });
 
@@ -40,10 +47,20 @@ test.each([
   expect(files.listFiles()).toEqual([]);
 });
 
-test('reconcileDownloads removes a temporary file, even one of the full size', () => {
-  files.addFile(createTemporaryPath(track), track);
+test.each([
+  ['whose sha256 changed', getPartialPath({ ...track, sha256: 'a'.repeat(64) })],
+  ['that version 1.0.0 left', `${getLocalPath(track)}.1.part`],
+])('reconcileDownloads removes a partial file %s', (_description, path) => {
+  files.addFile(path, track);
   expect(reconcileDownloads(audioBook, [], files)).toEqual([]);
   expect(files.listFiles()).toEqual([]);
+});
+
+test('reconcileDownloads removes the partial file of a complete track', () => {
+  files.addTrackFile(track);
+  files.addPartialFile(track, 0.4);
+  reconcileDownloads(audioBook, [], files);
+  expect(files.listFiles()).toEqual([{ path: getLocalPath(track), bytes: 1000 }]);
 });
 
 test.each([
@@ -65,13 +82,13 @@ test('reconcileDownloads keeps the done records when the directory cannot be lis
   expect(reconcileDownloads(audioBook, records, files)).toEqual(records);
 });
 
-test('start writes nothing when the records agree with the disk', () => {
+test('a launch writes nothing when the records agree with the disk', () => {
   const storedRecords = [createDoneDownload(track), createFailedDownload(otherTrack, 'server')];
   const { records } = startFakeQueue({ records: storedRecords, localTracks: [track] });
   expect(records.getState()).toBe(storedRecords);
 });
 
-test('start drops the stored jobs of locked tracks', () => {
+test('a launch drops the stored jobs of locked tracks', () => {
   const tracks = [paidTracks[0], track];
   const { getStates } = startFakeQueue({
     records: tracks.map(createQueuedDownload),

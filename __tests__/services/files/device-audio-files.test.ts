@@ -63,3 +63,13 @@ test.each([
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(availableBytes as number);
   expect(files.getFreeBytes()).toBe(expectedBytes);
 });
+
+test('listFiles lists a resume state as the partial file that it represents', () => {
+  writeFile('audio/track.part.resume', '{"resumeData":"YWJj","receivedBytes":780}');
+  expect(files.listFiles()).toEqual([{ path: 'audio/track.part', bytes: 780 }]);
+});
+
+test('getFileBytes returns 0 for a truncated resume state', () => {
+  writeFile('audio/track.part.resume', '{"resumeData":"YW');
+  expect(files.getFileBytes('audio/track.part')).toBe(0);
+});

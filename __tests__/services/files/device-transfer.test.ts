@@ -1,148 +1,180 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { createDeviceTransfer } from '@/services/files/device-transfer';
+import { Platform } from 'react-native';
+import {
+  FakeDownloadTask,
+  nativeTasks,
+  systemDownloads,
+} from '@/__tests__/support/fake-download-task';
+import {
+  fixtureTracks,
+  startFixtureQueue,
+  TRACK_BYTES,
+  waitUntil,
+} from '@/__tests__/support/fixture-downloads';
+import { getLocalPath } from '@/lib/downloads/download-paths';
+import { reportError } from '@/lib/errors/report-error';
+import { createDeviceAudioFiles } from '@/services/files/device-audio-files';
 
-const mockCreateNativeTask = jest.fn();
+// The native mock of expo-crypto returns zeros.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  digest: (algorithm: string, data: Uint8Array) =>
+    jest.requireActual('node:crypto').subtle.digest(algorithm, data),
+}));
+// The stall timer and the release delay are faked; the sockets are real.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
 
-// Only the native module is mocked, so the state checks of expo-file-system's DownloadTask run.
-jest.mock('expo-modules-core', () => {
-  class NativePath {
-    uri: string;
-    constructor(uri: string) {
-      this.uri = uri;
-    }
-    validatePath() {}
-  }
-  const fileSystemModule = {
-    documentDirectory: 'file:///documents/',
-    FileSystemFile: NativePath,
-    FileSystemDirectory: NativePath,
-    FileSystemDownloadTask: jest.fn(() => mockCreateNativeTask()),
-  };
-  const core = jest.requireActual('expo-modules-core');
-  return {
-    ...core,
-    requireNativeModule: (name: string) =>
-      name === 'FileSystem' ? fileSystemModule : core.requireNativeModule(name),
-  };
+const [track] = fixtureTracks;
+const files = createDeviceAudioFiles();
+let app: ReturnType<typeof startFixtureQueue>;
+
+async function waitUntilTasksSettle() {
+  await waitUntil(() => nativeTasks.every((task) => task.isSettled));
+  await flushPromises();
+}
+
+async function pauseDownload(afterBytes: number) {
+  await app.stallDownload(track, afterBytes);
+  app.queue.pauseDownloads([track]);
+  await waitUntilTasksSettle();
+}
+
+async function restartApp() {
+  app.stopQueue();
+  await waitUntilTasksSettle();
+  app = startFixtureQueue(files, JSON.parse(JSON.stringify(app.records.getState())));
+}
+
+beforeEach(() => {
+  app = startFixtureQueue(files);
 });
 
-const url = 'http://127.0.0.1/audio/track.mp3';
-const path = 'audio/track.part';
-const fileUri = `file:///documents/${path}`;
+afterEach(() => {
+  for (const { path } of files.listFiles()) files.removeFile(path);
+  jest.restoreAllMocks();
+});
 
-function createMockedTransfer() {
-  const nativeTask = {
-    start: jest.fn().mockResolvedValue(fileUri),
-    resume: jest.fn().mockResolvedValue(fileUri),
-    pause: jest.fn().mockReturnValue({ resumeData: '400' }),
-    cancel: jest.fn(),
-    release: jest.fn(),
-    addListener: jest.fn(),
-  };
-  mockCreateNativeTask.mockReturnValue(nativeTask);
-  const onProgress = jest.fn();
-  return { nativeTask, onProgress, transfer: createDeviceTransfer({ url, path, onProgress }) };
-}
+describe.each(['android', 'ios'] as const)('on %s', (platform) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
+  });
 
-async function startPendingTransfer() {
-  const mocks = createMockedTransfer();
-  const settleStart = jest.fn();
-  const pendingStart = new Promise((resolve) => settleStart.mockImplementation(resolve));
-  mocks.nativeTask.start.mockReturnValueOnce(pendingStart);
-  const firstRun = new AbortController();
-  mocks.transfer.run(firstRun.signal);
-  await flushPromises();
-  return { ...mocks, firstRun, settleStart };
-}
+  test('a paused download reports its received bytes after a restart', async () => {
+    await pauseDownload(156_000);
+    await restartApp();
+    expect(app.getReceivedBytes(track)).toBe(156_000);
+  });
 
-function createSignal() {
-  return new AbortController().signal;
-}
+  test('a paused download continues from its offset after a restart', async () => {
+    await pauseDownload(156_000);
+    await restartApp();
+    await app.downloadTrack(track);
+    expect(app.listRanges()).toEqual([undefined, 'bytes=156000-']);
+    expect(app.getStates([track])).toEqual(['done']);
+  });
 
-test('run downloads into the document directory in a background session', async () => {
-  const { transfer, nativeTask } = createMockedTransfer();
-  expect(await transfer.run(createSignal())).toBeNull();
-  expect(nativeTask.start).toHaveBeenCalledWith(url, expect.objectContaining({ uri: fileUri }), {
-    sessionType: 'background',
+  test('a retry after a timeout continues from its offset', async () => {
+    await app.stallDownload(track, 50_000);
+    jest.advanceTimersByTime(20_000);
+    await waitUntil(() => app.getDownload(track)?.error === 'timeout');
+    await app.downloadTrack(track);
+    expect(app.listRanges()).toEqual([undefined, 'bytes=50000-']);
+  });
+
+  test('a resumed download leaves only its complete file', async () => {
+    await pauseDownload(50_000);
+    await app.downloadTrack(track);
+    expect(files.listFiles()).toEqual([{ path: getLocalPath(track), bytes: TRACK_BYTES }]);
+  });
+
+  test('removing a running download leaves no file', async () => {
+    await app.stallDownload(track, 50_000);
+    app.queue.removeDownloads([track]);
+    await waitUntilTasksSettle();
+    expect(files.listFiles()).toEqual([]);
+  });
+
+  test('a pause that precedes the native start still stops the task', async () => {
+    app.queue.enqueueDownloads([track]);
+    app.queue.pauseDownloads([track]);
+    await waitUntilTasksSettle();
+    expect(app.getReceivedBytes(track)).toBeLessThan(TRACK_BYTES);
   });
 });
 
-test('a native progress event reports the written bytes', async () => {
-  const { nativeTask, onProgress } = await startPendingTransfer();
-  nativeTask.addListener.mock.calls[0][1]({ bytesWritten: 400, totalBytes: -1 });
-  expect(onProgress).toHaveBeenCalledWith(400);
+test('on android, three drops and a restart transfer no byte twice', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  for (const afterBytes of [30_000, 50_000, 20_000]) await app.dropDownload(track, afterBytes);
+  await app.stallDownload(track, 60_000);
+  await restartApp();
+  await app.waitUntilSettled();
+
+  const sentBytes = app.server.requests.map((request) => request.sentBytes);
+  expect(sentBytes).toEqual([30_000, 50_000, 20_000, 60_000, 40_000]);
+  expect(app.getStates([track])).toEqual(['done']);
 });
 
-test('a run aborted in the same tick starts no native task', async () => {
-  const { transfer, nativeTask } = createMockedTransfer();
-  const run = new AbortController();
-  const result = transfer.run(run.signal);
-  run.abort();
-  await result;
-  expect(nativeTask.start).not.toHaveBeenCalled();
+test('on ios, a failed task has no resume data, so its bytes are not counted', async () => {
+  await app.dropDownload(track, 50_000);
+  expect(app.getReceivedBytes(track)).toBe(0);
 });
 
-test('run waits for a pending pause, then resumes with its resume data', async () => {
-  const { transfer, nativeTask, firstRun, settleStart } = await startPendingTransfer();
-  firstRun.abort();
-  const result = transfer.run(createSignal());
-  await flushPromises();
-  expect(nativeTask.resume).not.toHaveBeenCalled();
-  settleStart(null);
-  expect(await result).toBeNull();
-  expect(nativeTask.resume.mock.calls[0][2]).toBe('400');
+test('on ios, a download whose bytes the system purged starts again by itself', async () => {
+  await pauseDownload(50_000);
+  systemDownloads.clear();
+  await app.downloadTrack(track);
+  expect(app.getStates([track])).toEqual(['done']);
 });
 
-test('run restarts a task that was paused without resume data', async () => {
-  const { transfer, nativeTask, firstRun, settleStart } = await startPendingTransfer();
-  nativeTask.pause.mockReturnValue({ resumeData: null });
-  firstRun.abort();
-  settleStart(null);
-  expect(await transfer.run(createSignal())).toBeNull();
-  expect(nativeTask.start).toHaveBeenCalledTimes(2);
+test('on ios, a pause that returns no resume data keeps the previous data', async () => {
+  await pauseDownload(50_000);
+  jest.spyOn(FakeDownloadTask.prototype, 'resume').mockResolvedValueOnce(null);
+  jest
+    .spyOn(FakeDownloadTask.prototype, 'pause')
+    .mockReturnValueOnce(Promise.resolve({ resumeData: null }));
+  app.queue.enqueueDownloads([track]);
+  app.queue.pauseDownloads([track]);
+  await app.downloadTrack(track);
+  expect(app.listRanges()).toEqual([undefined, 'bytes=50000-']);
 });
 
-test('run restarts a task that failed while it was pausing', async () => {
-  const { transfer, nativeTask, firstRun, settleStart } = await startPendingTransfer();
-  firstRun.abort();
-  settleStart(Promise.reject(new Error('Connection reset')));
-  expect(await transfer.run(createSignal())).toBeNull();
-  expect(nativeTask.start).toHaveBeenCalledTimes(2);
+test('a task runs in a background session', async () => {
+  const start = jest.spyOn(FakeDownloadTask.prototype, 'start');
+  await app.downloadTrack(track);
+  expect(start.mock.calls[0][2]).toEqual({ sessionType: 'background' });
 });
 
-test('run does not repeat a task that completed while it was pausing', async () => {
-  const { transfer, nativeTask, firstRun, settleStart } = await startPendingTransfer();
-  firstRun.abort();
-  settleStart(fileUri);
-  expect(await transfer.run(createSignal())).toBeNull();
-  expect(nativeTask.start).toHaveBeenCalledTimes(1);
-  expect(nativeTask.resume).not.toHaveBeenCalled();
-});
-
-test('dispose cancels and releases the task', async () => {
-  const { transfer, nativeTask } = await startPendingTransfer();
-  transfer.dispose();
-  expect(nativeTask.cancel).toHaveBeenCalledTimes(1);
-  expect(nativeTask.release).toHaveBeenCalledTimes(1);
-});
-
-test('an abort after dispose does not pause the task', async () => {
-  const { transfer, nativeTask, firstRun } = await startPendingTransfer();
-  transfer.dispose();
-  firstRun.abort();
-  expect(nativeTask.pause).not.toHaveBeenCalled();
+test.each([
+  ['completed', () => app.downloadTrack(track)],
+  ['failed', () => app.dropDownload(track, 1000)],
+  ['paused', () => pauseDownload(1000)],
+])('a %s task is released 5 seconds after it settles', async (_state, settleTask) => {
+  await settleTask();
+  jest.advanceTimersByTime(4999);
+  expect(nativeTasks.map((task) => task.isReleased)).toEqual([false]);
+  jest.advanceTimersByTime(1);
+  expect(nativeTasks.map((task) => task.isReleased)).toEqual([true]);
 });
 
 test.each([
   ['HTTP 404', 'notFound'],
   ['server returned HTTP 404', 'notFound'],
   ['HTTP 503', 'server'],
-  ['HTTP 416', null],
   ['write failed: ENOSPC (No space left on device)', 'diskFull'],
   ['Failed to move downloaded file: permission denied', 'storage'],
   ['unexpected end of stream', 'network'],
-])('the native failure "%s" resolves as %p', async (reason, expectedError) => {
-  const { transfer, nativeTask } = createMockedTransfer();
-  nativeTask.start.mockRejectedValue(new Error(`Unable to download a file: ${reason}`));
-  expect(await transfer.run(createSignal())).toBe(expectedError);
+])('the native failure "%s" is reported, and fails as %s', async (reason, expectedError) => {
+  const error = new Error(`Unable to download a file: ${reason}`);
+  jest.spyOn(FakeDownloadTask.prototype, 'start').mockRejectedValue(error);
+  await app.downloadTrack(track);
+  expect(app.getDownload(track)?.error).toBe(expectedError);
+  expect(reportError).toHaveBeenCalledWith(expect.stringContaining(track.objectKey), error);
+});
+
+test('on android, a 416 for an incomplete file fails as checksum', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await pauseDownload(50_000);
+  app.server.setFault(track.objectKey, { type: 'error', statusCode: 416 });
+  await app.downloadTrack(track);
+  expect(app.getDownload(track)?.error).toBe('checksum');
 });

@@ -3,12 +3,22 @@ import { launchStorage, onFailure } from '@/__tests__/support/storage-harness';
 // A fixture holds what one release stored. It is never edited: a new format adds a migration.
 import formatV1 from './format-v1.json';
 
-test.each(Object.entries(formatV1))('%s in format 1 opens whole', async (key, envelope) => {
+const { 'toranj.downloads': downloadsV1, ...otherRecordsV1 } = formatV1;
+
+test.each(Object.entries(otherRecordsV1))('%s in format 1 opens whole', async (key, envelope) => {
   const userData = await launchStorage(formatV1);
 
   const data = userData[key.replace('toranj.', '')].getState();
 
   expect({ data }).toMatchObject({ data: envelope.data });
+});
+
+test('downloads in format 1 keep every field except progress', async () => {
+  const expectedRecords = downloadsV1.data.map((record) => ({ ...record, progress: undefined }));
+
+  const { downloads } = await launchStorage(formatV1);
+
+  expect(downloads.getState()).toEqual(expectedRecords);
 });
 
 test('format 1 opens without a reported failure', async () => {
