@@ -9,11 +9,12 @@ import {
 } from '@/__tests__/support/render-app';
 import { getCouplet, lockedPoem } from '@/__tests__/support/sample-content';
 import {
+  BUY_LABEL,
+  getButton,
   getCoupletRow,
   isTextExposed,
   openPoem,
   pressButton,
-  queryUnlockTitle,
 } from '@/__tests__/support/screen';
 import { createPoemFavorite, FULL_ENTITLEMENT } from '@/__tests__/support/stored-data';
 import { t } from '@/locales/i18n';
@@ -59,8 +60,11 @@ describe('a refund while a paid poem is open and playing', () => {
     await setAppState('active');
   });
 
+  test('offers the purchase again', () => {
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+
   test('removes the verses from the Reader and from the back stack', () => {
-    expect(queryUnlockTitle()).toBeOnTheScreen();
     expect(isTextExposed(getCouplet(lockedPoem, 0).first)).toBe(false);
   });
 

@@ -1,50 +1,62 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/routes';
-import { CoupletQuote } from '@/components/book/CoupletQuote';
 import { DisclosureIcon } from '@/components/book/DisclosureIcon';
 import { Screen } from '@/components/layout/Screen';
+import { ClearProgressRow, ClearProgressSheet } from '@/components/settings/ClearProgress';
 import { FontPicker } from '@/components/settings/FontPicker';
 import { FontSizeControl } from '@/components/settings/FontSizeControl';
 import { MeaningFontControl } from '@/components/settings/MeaningFontControl';
 import { RestoreRow } from '@/components/settings/RestoreRow';
+import { SwitchRow } from '@/components/settings/SwitchRow';
 import { ThemePicker } from '@/components/settings/ThemePicker';
-import { WifiOnlyRow } from '@/components/settings/WifiOnlyRow';
+import { VersePreview } from '@/components/settings/VersePreview';
 import { Card } from '@/components/ui/Card';
 import { Header } from '@/components/ui/Header';
 import { Heading } from '@/components/ui/Heading';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { useBook } from '@/contexts/BookContext';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
-  const [previewCouplet] = useBook().couplets;
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Screen header={<Header title={t('settings.title')} />}>
+    <Screen
+      header={<Header title={t('settings.title')} />}
+      sheet={isConfirming && <ClearProgressSheet onClose={() => setIsConfirming(false)} />}
+    >
       <ScrollPage>
-        <Heading title={t('settings.theme')} />
+        <Heading title={t('settings.appearance')} />
         <ThemePicker />
-
-        <Heading title={t('settings.verseFont')} />
-        <Card style={styles.verseFont}>
-          {previewCouplet && <CoupletQuote couplet={previewCouplet} />}
-          <FontPicker setting="verseFont" />
-        </Card>
-        <Card isLast={false}>
-          <MeaningFontControl />
-        </Card>
-        <Card isFirst={false} style={styles.fontSize}>
+        {/* Above the previews, whose growth would otherwise move its buttons. */}
+        <Card style={styles.fontSize}>
           <FontSizeControl />
         </Card>
 
-        <Heading title={t('settings.downloadsAndPurchase')} />
+        <Heading title={t('settings.verseFont')} />
+        <Card isLast={false} style={styles.verseFont}>
+          <VersePreview />
+          <FontPicker setting="verseFont" />
+        </Card>
+        <Card isFirst={false}>
+          <MeaningFontControl />
+        </Card>
+
+        <Heading title={t('settings.recitations')} />
         <Card isLast={false}>
-          <WifiOnlyRow />
+          <SwitchRow setting="autoAdvance" />
+        </Card>
+        <Card isFirst={false}>
+          <SwitchRow setting="wifiOnly" />
+        </Card>
+
+        <Heading title={t('settings.app')} />
+        <Card isLast={false}>
+          <RestoreRow />
         </Card>
         <Card isFirst={false} isLast={false}>
-          <RestoreRow />
+          <ClearProgressRow onPress={() => setIsConfirming(true)} />
         </Card>
         <Card isFirst={false}>
           <ListRow
@@ -59,6 +71,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 }
 
 const styles = StyleSheet.create({
-  verseFont: { gap: SPACING.md, marginBottom: SPACING.md, padding: SPACING.lg },
-  fontSize: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  fontSize: { marginTop: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  verseFont: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -11,10 +11,13 @@ import { BOOK_FONTS } from '@/theme/fonts';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { createBookStyle } from '@/theme/typography';
 
-const NAME_SIZE = 17;
-const MIN_FOUR_COLUMN_WIDTH = 360;
+const NAME_SIZE = 16;
+const MIN_FOUR_COLUMN_WIDTH = 320;
 
-export function FontPicker({ setting }: { setting: 'verseFont' | 'meaningFont' }): ReactNode {
+export const FONT_SETTINGS = ['verseFont', 'meaningFont'] as const;
+export type FontSetting = (typeof FONT_SETTINGS)[number];
+
+export function FontPicker({ setting }: { setting: FontSetting }): ReactNode {
   const styles = useStyles(styleSheets);
   const [selectedIndex, setSelectedIndex] = useSetting(setting);
   const { width, fontScale } = useWindowDimensions();

@@ -9,7 +9,7 @@ import { t } from '@/locales/i18n';
 import { formatNumber } from '@/locales/numbers';
 import { SPACING } from '@/theme/tokens';
 
-export function FontSizeControl(): ReactNode {
+export function FontSizeControl({ isSingleRow = false }: { isSingleRow?: boolean }): ReactNode {
   const [fontSize, setFontSize] = useSetting('fontSize');
 
   function changeFontSize(size: number): void {
@@ -17,12 +17,16 @@ export function FontSizeControl(): ReactNode {
   }
 
   return (
-    <View>
-      <View style={styles.row}>
-        <AppText style={styles.title}>{t('settings.fontSize')}</AppText>
-        <AppText color="textSubtle">{formatNumber(fontSize)}</AppText>
+    <View style={isSingleRow && styles.row}>
+      <View aria-hidden style={[styles.row, styles.labels]}>
+        <AppText isCompact={isSingleRow}>
+          {t(isSingleRow ? 'settings.fontSizeShort' : 'settings.fontSize')}
+        </AppText>
+        <AppText color="textSubtle" isCompact={isSingleRow}>
+          {formatNumber(fontSize)}
+        </AppText>
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, isSingleRow && styles.stepper]}>
         <IconButton
           icon="remove"
           isFilled
@@ -56,5 +60,7 @@ export function FontSizeControl(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  // In a single row, `minWidth` keeps the buttons still as the digits change.
+  labels: { justifyContent: 'space-between', minWidth: 72 },
+  stepper: { flex: 1 },
 });

@@ -34,8 +34,8 @@ export function MeaningFontControl(): ReactNode {
       />
       {isExpanded && (
         <View style={styles.picker}>
-          <MeaningPreview />
           <FontPicker setting="meaningFont" />
+          <MeaningPreview />
         </View>
       )}
     </>

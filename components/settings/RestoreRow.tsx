@@ -1,27 +1,28 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useEntitlement, usePurchaseController } from '@/contexts/EntitlementContext';
-import { useShowNotice } from '@/contexts/NoticeContext';
+import { usePurchaseController } from '@/contexts/EntitlementContext';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { usePurchaseState } from '@/hooks/use-purchase-state';
+import { getResultMessage } from '@/lib/billing/purchase-message';
+import { getRunningOperation } from '@/lib/billing/purchase-state';
 import { t } from '@/locales/i18n';
 
+/** Its second line is the purchase message, or else the edition in use. */
 export function RestoreRow(): ReactNode {
   const purchases = usePurchaseController();
-  const isBusy = useStore(purchases.operation) !== null;
-  const { full } = useEntitlement();
-  const showNotice = useShowNotice();
-
-  async function restorePurchase(): Promise<void> {
-    const status = await purchases.runOperation('restore');
-    if (status !== 'cancelled') showNotice(t(`unlock.outcome.${status}`));
-  }
+  const state = usePurchaseState();
+  const isBusy = getRunningOperation(state) !== null;
+  const message = getResultMessage(state);
+  const messageText = message && t(`unlock.messages.${message}`);
+  const edition = state.ownership === 'owned' ? 'fullVersionActive' : 'freeVersionActive';
+  useAnnouncement(messageText);
 
   return (
     <ListRow
       title={t('unlock.restore')}
-      detail={full ? t('settings.fullVersionActive') : undefined}
+      detail={messageText ?? t(`settings.${edition}`)}
       aria-busy={isBusy}
       trailing={
         isBusy ? (
@@ -30,7 +31,7 @@ export function RestoreRow(): ReactNode {
           <Icon name="refresh" size={20} color="textSubtle" />
         )
       }
-      onPress={restorePurchase}
+      onPress={() => purchases.runOperation('restore')}
     />
   );
 }

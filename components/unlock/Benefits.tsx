@@ -7,7 +7,7 @@ import { useBook } from '@/contexts/BookContext';
 import { countPaidContent } from '@/lib/access/paid-content';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
-import { SIZE, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 export function Benefits(): ReactNode {
   const { sectionCount, poemCount, coupletCount, trackCount } = countPaidContent(useBook());
@@ -46,7 +46,7 @@ interface BenefitProps {
 function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
   return (
     <View accessible style={styles.row}>
-      <Circle size={SIZE.touchTarget} color="highlight">
+      <Circle size={40} color="highlight">
         <Icon name={icon} size={22} color="accentText" />
       </Circle>
       <View style={styles.text}>
@@ -60,7 +60,7 @@ function Benefit({ icon, title, detail }: BenefitProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.lg },
+  list: { gap: SPACING.md, paddingHorizontal: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
 });

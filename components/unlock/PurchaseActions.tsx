@@ -1,108 +1,84 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { usePurchaseController } from '@/contexts/EntitlementContext';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { usePrice } from '@/hooks/use-price';
+import { usePurchaseState } from '@/hooks/use-purchase-state';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
-import type { BillingStatus } from '@/lib/billing/billing';
-import type { PurchaseOperation } from '@/lib/billing/purchase-controller';
+import { getUnlockMessage } from '@/lib/billing/purchase-message';
+import { getRunningOperation, type PurchaseState } from '@/lib/billing/purchase-state';
 import { t } from '@/locales/i18n';
 import { localizeDigits } from '@/locales/numbers';
-import { RADIUS, SPACING } from '@/theme/tokens';
-
-type Outcome = 'pending' | 'unavailable' | 'notOwned' | 'priceUnavailable';
+import { SPACING } from '@/theme/tokens';
+import { PurchaseAlert } from './PurchaseAlert';
 
 export function PurchaseActions(): ReactNode {
   const styles = useStyles(styleSheets);
   const purchases = usePurchaseController();
-  const operation = useStore(purchases.operation);
-  const isPaymentPending = useStore(purchases.isPaymentPending);
-  const { price, reloadPrice } = usePrice();
-  const [lastStatus, setLastStatus] = useState<BillingStatus | null>(null);
-  const outcome = getOutcome(lastStatus, isPaymentPending, price === null);
+  const state = usePurchaseState();
+  const { isOnline } = state;
+  const message = getUnlockMessage(state);
+  const runningOperation = getRunningOperation(state);
 
-  async function runOperation(requestedOperation: PurchaseOperation): Promise<void> {
-    setLastStatus(null);
-    setLastStatus(await purchases.runOperation(requestedOperation));
-  }
-
-  function retryPrice(): void {
-    setLastStatus(null);
-    reloadPrice();
-  }
+  useEffect(() => {
+    if (!isOnline) return;
+    purchases.loadPrice();
+    purchases.verifyEntitlement();
+  }, [purchases, isOnline]);
 
   return (
     <View style={styles.actions}>
-      {outcome ? (
-        <OutcomeMessage outcome={outcome} />
+      {message ? (
+        <PurchaseAlert message={message} />
       ) : (
-        <AppText variant="caption" color="textSubtle" isCentered>
+        <AppText variant="caption" color="textSubtle" isCentered isCompact>
           {t('unlock.oneTime')}
         </AppText>
       )}
-      {price === undefined && (
-        <Button variant="secondary" label={t('unlock.priceLoading')} isBusy />
-      )}
-      {price === null && <Button icon="refresh" label={t('common.retry')} onPress={retryPrice} />}
-      {typeof price === 'string' && (
+      <View>
+        <BuyButton state={state} />
         <Button
-          label={t(operation === 'buy' ? 'unlock.buying' : 'unlock.buy', {
-            price: localizeDigits(price),
-          })}
-          isBusy={operation === 'buy'}
-          disabled={operation === 'restore' || isPaymentPending}
-          onPress={() => runOperation('buy')}
+          variant="plain"
+          label={t('unlock.restore')}
+          isBusy={runningOperation === 'restore'}
+          disabled={!isOnline || runningOperation === 'buy'}
+          onPress={() => purchases.runOperation('restore')}
         />
-      )}
-      <Button
-        variant="plain"
-        label={t('unlock.restore')}
-        isBusy={operation === 'restore'}
-        disabled={operation === 'buy'}
-        onPress={() => runOperation('restore')}
-      />
+      </View>
     </View>
   );
 }
 
-function getOutcome(
-  lastStatus: BillingStatus | null,
-  isPaymentPending: boolean,
-  isPriceUnavailable: boolean,
-): Outcome | null {
-  if (lastStatus === 'unavailable' || lastStatus === 'notOwned') return lastStatus;
-  if (isPaymentPending) return 'pending';
-  return isPriceUnavailable ? 'priceUnavailable' : null;
-}
+function BuyButton({ state }: { state: PurchaseState }): ReactNode {
+  const purchases = usePurchaseController();
+  const { isOnline, ownership, price } = state;
+  const runningOperation = getRunningOperation(state);
 
-function OutcomeMessage({ outcome }: { outcome: Outcome }): ReactNode {
-  const styles = useStyles(styleSheets);
-  const message = t(`unlock.outcome.${outcome}`);
-  const icon = outcome === 'pending' ? 'time-outline' : 'alert-circle-outline';
-  useAnnouncement(message);
+  if (runningOperation === 'buy') return <Button label={t('unlock.buying')} isBusy />;
+  if (!isOnline || ownership === 'pending') {
+    return <Button variant="secondary" label={t('unlock.buyWithoutPrice')} disabled />;
+  }
+  if (price === undefined) {
+    return <Button variant="secondary" label={t('unlock.priceLoading')} isBusy />;
+  }
+  if (price === null) {
+    return <Button icon="refresh" label={t('common.retry')} onPress={purchases.loadPrice} />;
+  }
   return (
-    <View style={styles.message}>
-      <Icon name={icon} size={20} color="accentText" />
-      <AppText role="alert" variant="detail" style={styles.messageText}>
-        {message}
-      </AppText>
-    </View>
+    <Button
+      label={t('unlock.buy', { price: localizeDigits(price) })}
+      disabled={runningOperation === 'restore'}
+      onPress={() => purchases.runOperation('buy')}
+    />
   );
 }
 
 const styleSheets = createStyleSheets((colors) => ({
-  actions: { gap: SPACING.sm },
-  message: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  actions: {
     gap: SPACING.sm,
-    padding: SPACING.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.highlight,
+    marginHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
   },
-  messageText: { flex: 1 },
 }));

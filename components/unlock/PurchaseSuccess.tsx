@@ -4,11 +4,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { t } from '@/locales/i18n';
 
-export const CONTINUE_DELAY_MS = 2000;
+const CONTINUE_DELAY_MS = 2000;
 
 export function PurchaseSuccess({ onContinue }: { onContinue(): void }): ReactNode {
   const handleTimeout = useEffectEvent(onContinue);
-  useAnnouncement(t('unlock.outcome.owned'));
+  useAnnouncement(t('unlock.successTitle'));
 
   useEffect(() => {
     const timer = setTimeout(() => handleTimeout(), CONTINUE_DELAY_MS);
@@ -18,7 +18,7 @@ export function PurchaseSuccess({ onContinue }: { onContinue(): void }): ReactNo
   return (
     <EmptyState
       icon="checkmark"
-      title={t('unlock.outcome.owned')}
+      title={t('unlock.successTitle')}
       message={t('unlock.successMessage')}
     >
       <Button label={t('unlock.continue')} onPress={onContinue} />

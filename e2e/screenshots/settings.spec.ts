@@ -1,11 +1,17 @@
 import type { Page } from '@playwright/test';
-import { getButton, setOverride } from '@/e2e/support/app';
-import { lockedSection } from '@/e2e/support/book';
+import { createPosition } from '@/__tests__/support/stored-data';
+import { getButton } from '@/e2e/support/app';
+import { freePoem } from '@/e2e/support/book';
+import { openAppearanceSheet, openSettings } from '@/e2e/support/settings';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
-const openSettings = (page: Page) => getButton(page, t('settings.title')).tap();
-const openUnlock = (page: Page) => getButton(page, lockedSection.title).tap();
+const storedData = { progress: [{ ...createPosition(freePoem, 3), isFinished: false }] };
+
+async function openLastRows(page: Page) {
+  await openSettings(page);
+  await getButton(page, t('about.title')).evaluate((row) => row.scrollIntoView());
+}
 
 captureScene('settings', {}, openSettings);
 
@@ -14,31 +20,27 @@ captureScene('settings-meaning-font', {}, async (page) => {
   await getButton(page, t('settings.meaningFont')).tap();
 });
 
-captureScene('settings-restore', {}, async (page) => {
-  await openSettings(page);
+captureScene('settings-last-rows', { storedData, overrides: 'purchase=owned' }, async (page) => {
+  await openLastRows(page);
+  await page.getByRole('switch', { name: t('settings.wifiOnly') }).tap();
+});
+
+captureScene('settings-restore', { overrides: 'billing=unavailable' }, async (page) => {
+  await openLastRows(page);
   await getButton(page, t('unlock.restore')).tap();
+});
+
+captureScene('settings-clear-progress', { storedData }, async (page) => {
+  await openLastRows(page);
+  await getButton(page, t('settings.clearProgress.title')).tap();
+});
+
+captureScene('appearance-meaning-font', {}, async (page) => {
+  await openAppearanceSheet(page);
+  await getButton(page, t('settings.meaningFont')).tap();
 });
 
 captureScene('about', {}, async (page) => {
   await openSettings(page);
   await getButton(page, t('about.title')).tap();
 });
-
-captureScene('unlock', {}, openUnlock);
-captureScene('unlock-price-loading', { overrides: 'billing=timeout' }, openUnlock);
-captureScene('unlock-no-price', { overrides: 'billing=unavailable&book=no-tracks' }, openUnlock);
-
-captureScene('unlock-nothing-to-restore', {}, async (page) => {
-  await openUnlock(page);
-  await getButton(page, t('unlock.restore')).tap();
-});
-
-for (const outcome of ['timeout', 'pending', 'unavailable', 'success']) {
-  captureScene(`unlock-buy-${outcome}`, {}, async (page) => {
-    await openUnlock(page);
-    const buyButton = page.getByRole('button', { name: t('unlock.buy', { price: '' }) });
-    await buyButton.waitFor();
-    await setOverride(page, `billing=${outcome}`);
-    await buyButton.tap();
-  });
-}

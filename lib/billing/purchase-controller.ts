@@ -1,95 +1,155 @@
 import type { Entitlement } from '@/lib/access/entitlement';
+import { reportError } from '@/lib/errors/report-error';
 import { createValueStore, type ReadonlyStore, type ValueStore } from '@/lib/store/store';
-import type { Billing, BillingResult, BillingStatus } from './billing';
+import type { Billing, BillingResult } from './billing';
+import {
+  applyResponse,
+  clearFinishedOperation,
+  getRunningOperation,
+  type OwnershipRequest,
+  type PurchaseOperation,
+  type PurchaseState,
+  startOperation,
+} from './purchase-state';
 
-export const PRICE_TIMEOUT_MS = 10_000;
-/** Allows for a sign-in or a payment form. A later purchase is found by the next check. */
-export const OWNERSHIP_TIMEOUT_MS = 10 * 60_000;
+/** A response that arrives after its timeout is still applied. */
+const TIMEOUTS_MS: Record<keyof Billing, number> = {
+  getPrice: 10_000,
+  currentEntitlement: 10_000,
+  restore: 25_000,
+  // Allows for a payment form.
+  buy: 10 * 60_000,
+};
+const POLL_INTERVAL_MS = 3000;
 
-const UNAVAILABLE: BillingResult = { status: 'unavailable' };
-
-export type PurchaseOperation = 'buy' | 'restore';
-
-export interface PurchaseController {
-  /** The store dialog that is in progress, if any. */
-  operation: ReadonlyStore<PurchaseOperation | null>;
-  isPaymentPending: ReadonlyStore<boolean>;
-  /** Resolves to null on an error or a timeout. */
-  fetchPrice(): Promise<string | null>;
-  /** Resolves to `cancelled` while another operation is in progress, so a double tap buys once. */
-  runOperation(operation: PurchaseOperation): Promise<BillingStatus>;
+export interface PurchaseController extends ReadonlyStore<PurchaseState> {
+  /** While offline, every request fails without calling the store. */
+  setIsOnline(isOnline: boolean): void;
+  loadPrice(): Promise<void>;
+  /** Does nothing while an operation is running, so a double tap buys once. */
+  runOperation(name: PurchaseOperation): Promise<void>;
   /** Updates the stored entitlement from the store, without a dialog. */
   verifyEntitlement(): Promise<void>;
+  /** Repeats `verifyEntitlement`, one request at a time, until the returned function is called. */
+  pollEntitlement(): () => void;
+  /** Sets `hasView` until the returned function is called, which also clears what the view showed. */
+  attachView(): () => void;
 }
 
 export function createPurchaseController(
   billing: Billing,
   entitlement: ValueStore<Entitlement>,
 ): PurchaseController {
-  const operation = createValueStore<PurchaseOperation | null>(null);
-  const isPaymentPending = createValueStore(false);
+  const { replaceState, ...store } = createValueStore<PurchaseState>({
+    isOnline: true,
+    hasView: false,
+    price: undefined,
+    ownership: entitlement.getState().full ? 'owned' : 'notOwned',
+    operation: null,
+  });
+  const { getState } = store;
+  /** Increases with each `owned` or `pending` result. */
   let resultVersion = 0;
+  let priceRequestId = 0;
+
+  /** Resolves when `sendRequest` resolves, rejects or exceeds the timeout of `method`. */
+  async function callWithTimeout(
+    method: keyof Billing,
+    sendRequest: () => Promise<void>,
+  ): Promise<void> {
+    if (!getState().isOnline) return;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    await Promise.race([
+      sendRequest().catch((error: unknown) => reportError(`call Billing.${method}`, error)),
+      new Promise((resolve) => {
+        timer = setTimeout(resolve, TIMEOUTS_MS[method]);
+      }),
+    ]);
+    clearTimeout(timer);
+  }
 
   function saveEntitlement(purchaseToken: string | null): void {
     const verifiedAt = new Date().toISOString();
     entitlement.replaceState({ full: purchaseToken !== null, purchaseToken, verifiedAt });
   }
 
-  function applyResult(result: BillingResult): void {
-    if (result.status === 'cancelled' || result.status === 'unavailable') return;
-    isPaymentPending.replaceState(result.status === 'pending');
-    if (result.status !== 'notOwned') resultVersion += 1;
+  function applyResult(request: OwnershipRequest, result: BillingResult): void {
+    if (result.status === 'owned' || result.status === 'pending') resultVersion += 1;
+    replaceState(applyResponse(getState(), request, result.status));
     if (result.status === 'owned') saveEntitlement(result.purchaseToken);
-  }
-
-  function fetchPrice(): Promise<string | null> {
-    return callWithTimeout(() => billing.getPrice(), null, PRICE_TIMEOUT_MS);
-  }
-
-  async function runOperation(requestedOperation: PurchaseOperation): Promise<BillingStatus> {
-    if (operation.getState() !== null) return 'cancelled';
-    operation.replaceState(requestedOperation);
-    const result = await callWithTimeout(
-      () => billing[requestedOperation](),
-      UNAVAILABLE,
-      OWNERSHIP_TIMEOUT_MS,
-    );
-    applyResult(result);
-    operation.replaceState(null);
-    return result.status;
-  }
-
-  async function verifyEntitlement(): Promise<void> {
-    const initialResultVersion = resultVersion;
-    const result = await callWithTimeout(
-      () => billing.currentEntitlement(),
-      UNAVAILABLE,
-      OWNERSHIP_TIMEOUT_MS,
-    );
-    // A purchase reported while the check was in flight is newer than the check's result.
-    if (resultVersion !== initialResultVersion) return;
-    applyResult(result);
     if (result.status === 'notOwned' && entitlement.getState().full) saveEntitlement(null);
   }
 
-  return { operation, isPaymentPending, fetchPrice, runOperation, verifyEntitlement };
-}
-
-/** Resolves to `fallback` when the request fails or exceeds `timeoutMs`. */
-async function callWithTimeout<Result>(
-  sendRequest: () => Promise<Result>,
-  fallback: Result,
-  timeoutMs: number,
-): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<Result>((resolve) => {
-    timer = setTimeout(() => resolve(fallback), timeoutMs);
-  });
-  try {
-    return await Promise.race([sendRequest(), timeout]);
-  } catch {
-    return fallback;
-  } finally {
-    clearTimeout(timer);
+  function requestOwnership(request: OwnershipRequest): Promise<void> {
+    return callWithTimeout(request, async () => {
+      const initialResultVersion = resultVersion;
+      const result = await billing[request]();
+      // A payment reported while this request was in flight is newer than its `notOwned`.
+      const isOutdated = result.status === 'notOwned' && resultVersion !== initialResultVersion;
+      applyResult(request, isOutdated ? { status: 'cancelled' } : result);
+    });
   }
+
+  function verifyEntitlement(): Promise<void> {
+    return requestOwnership('currentEntitlement');
+  }
+
+  function pollEntitlement(): () => void {
+    let isRequestInFlight = false;
+    const timer = setInterval(async () => {
+      if (isRequestInFlight) return;
+      isRequestInFlight = true;
+      await verifyEntitlement();
+      isRequestInFlight = false;
+    }, POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }
+
+  async function runOperation(name: PurchaseOperation): Promise<void> {
+    if (getRunningOperation(getState())) return;
+    replaceState(startOperation(getState(), name));
+    const runningOperation = getState().operation;
+    await requestOwnership(name);
+    if (getState().operation === runningOperation) applyResult(name, { status: 'unavailable' });
+    // The store can have accepted a payment although `buy` failed.
+    if (name === 'buy' && getState().operation?.status === 'unavailable') await verifyEntitlement();
+  }
+
+  async function loadPrice(): Promise<void> {
+    clearResults();
+    const requestId = priceRequestId;
+    const setPrice = (price: string | null): void => {
+      if (requestId === priceRequestId) replaceState({ ...getState(), price });
+    };
+    await callWithTimeout('getPrice', async () => setPrice(await billing.getPrice()));
+    if (getState().price === undefined) setPrice(null);
+  }
+
+  function clearResults(): void {
+    priceRequestId += 1;
+    replaceState({ ...clearFinishedOperation(getState()), price: undefined });
+  }
+
+  function setIsOnline(isOnline: boolean): void {
+    clearResults();
+    replaceState({ ...getState(), isOnline });
+  }
+
+  function attachView(): () => void {
+    replaceState({ ...getState(), hasView: true });
+    return () => {
+      clearResults();
+      replaceState({ ...getState(), hasView: false });
+    };
+  }
+
+  return {
+    ...store,
+    setIsOnline,
+    loadPrice,
+    runOperation,
+    verifyEntitlement,
+    pollEntitlement,
+    attachView,
+  };
 }

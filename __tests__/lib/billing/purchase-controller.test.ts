@@ -1,94 +1,183 @@
+import {
+  createPurchaseHarness,
+  delayResponse,
+  OWNED_RESULT,
+} from '@/__tests__/support/purchase-harness';
 import { FULL_ENTITLEMENT } from '@/__tests__/support/stored-data';
-import { createFakeBilling } from '@/dev/stand-ins/fake-billing';
-import { FREE_ENTITLEMENT } from '@/lib/access/entitlement';
-import type { BillingResult } from '@/lib/billing/billing';
-import { createPurchaseController, OWNERSHIP_TIMEOUT_MS } from '@/lib/billing/purchase-controller';
-import { createValueStore } from '@/lib/store/store';
+import { getRunningOperation } from '@/lib/billing/purchase-state';
+import { reportError } from '@/lib/errors/report-error';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
-function respondLateWithNotOwned() {
-  return new Promise<BillingResult>((resolve) => setTimeout(resolve, 1000, { status: 'notOwned' }));
-}
+describe('the entitlement', () => {
+  test('stores the token of a purchase', async () => {
+    const { entitlement, controller } = createPurchaseHarness();
 
-function createHarness(initialEntitlement = FREE_ENTITLEMENT) {
-  const billing = createFakeBilling();
-  const entitlement = createValueStore(initialEntitlement);
-  return { billing, entitlement, controller: createPurchaseController(billing, entitlement) };
-}
+    await controller.runOperation('buy');
 
-test('a double tap buys once', async () => {
-  const { billing, controller } = createHarness();
-  const buy = jest.spyOn(billing, 'buy');
-
-  await Promise.all([controller.runOperation('buy'), controller.runOperation('buy')]);
-
-  expect(buy).toHaveBeenCalledTimes(1);
-});
-
-test('a purchase stores its token', async () => {
-  const { entitlement, controller } = createHarness();
-
-  await controller.runOperation('buy');
-
-  expect(entitlement.getState()).toMatchObject({
-    full: true,
-    purchaseToken: 'fake-purchase-token',
+    expect(entitlement.getState()).toMatchObject({
+      full: true,
+      purchaseToken: 'fake-purchase-token',
+    });
   });
-});
 
-test.each(['unavailable', 'error'] as const)(
-  'verifyEntitlement keeps the stored value on %s',
-  async (outcome) => {
-    const { billing, entitlement, controller } = createHarness(FULL_ENTITLEMENT);
-    billing.outcome.replaceState(outcome);
+  describe.each(['pending', 'cancelled', 'unavailable'] as const)('survives %s', (status) => {
+    test('from a check', async () => {
+      const { billing, entitlement, controller } = createPurchaseHarness(FULL_ENTITLEMENT);
+      billing.currentEntitlement = async () => ({ status });
+
+      await controller.verifyEntitlement();
+
+      expect(entitlement.getState()).toEqual(FULL_ENTITLEMENT);
+    });
+
+    test.each(['buy', 'restore'] as const)('from %s', async (operation) => {
+      const { billing, entitlement, controller } = createPurchaseHarness(FULL_ENTITLEMENT);
+      billing[operation] = async () => ({ status });
+      billing.outcome.replaceState('unavailable');
+
+      await controller.runOperation(operation);
+
+      expect(entitlement.getState()).toEqual(FULL_ENTITLEMENT);
+    });
+  });
+
+  test('survives a rejected check', async () => {
+    const { billing, entitlement, controller } = createPurchaseHarness(FULL_ENTITLEMENT);
+    billing.outcome.replaceState('error');
 
     await controller.verifyEntitlement();
 
     expect(entitlement.getState()).toEqual(FULL_ENTITLEMENT);
-  },
-);
+  });
 
-test('a slow check does not undo a purchase made since it started', async () => {
-  const { billing, entitlement, controller } = createHarness();
-  billing.currentEntitlement = respondLateWithNotOwned;
-  controller.verifyEntitlement();
+  test('survives an offline Restore', async () => {
+    const { entitlement, controller } = createPurchaseHarness(FULL_ENTITLEMENT);
+    controller.setIsOnline(false);
 
-  await controller.runOperation('buy');
-  await jest.runAllTimersAsync();
+    await controller.runOperation('restore');
+
+    expect(entitlement.getState()).toEqual(FULL_ENTITLEMENT);
+  });
+
+  test('is revoked by a Restore that finds no purchase', async () => {
+    const { entitlement, controller } = createPurchaseHarness(FULL_ENTITLEMENT);
+
+    await controller.runOperation('restore');
+
+    expect(entitlement.getState()).toMatchObject({ full: false, purchaseToken: null });
+  });
+
+  test('survives a slow check that started before the purchase', async () => {
+    const { billing, entitlement, controller } = createPurchaseHarness();
+    billing.currentEntitlement = delayResponse({ status: 'notOwned' }, 1000);
+    controller.verifyEntitlement();
+
+    await controller.runOperation('buy');
+    await jest.runAllTimersAsync();
+
+    expect(entitlement.getState().full).toBe(true);
+  });
+
+  test.each(['buy', 'restore'] as const)(
+    'is granted by %s after its timeout',
+    async (operation) => {
+      const { billing, entitlement, controller } = createPurchaseHarness();
+      billing[operation] = delayResponse(OWNED_RESULT, 60 * 60_000);
+
+      controller.runOperation(operation);
+      await jest.runAllTimersAsync();
+
+      expect(entitlement.getState().purchaseToken).toBe('late-token');
+    },
+  );
+});
+
+describe('an operation', () => {
+  test('buys once on a double tap', async () => {
+    const { billing, controller } = createPurchaseHarness();
+    const buy = jest.spyOn(billing, 'buy');
+
+    await Promise.all([controller.runOperation('buy'), controller.runOperation('buy')]);
+
+    expect(buy).toHaveBeenCalledTimes(1);
+  });
+
+  test('logs a rejection', async () => {
+    const { billing, controller } = createPurchaseHarness();
+    const error = new Error('Billing client is disconnected');
+    billing.restore = () => Promise.reject(error);
+
+    await controller.runOperation('restore');
+
+    expect(reportError).toHaveBeenCalledWith('call Billing.restore', error);
+  });
+
+  test.each([
+    [9, 'buy'],
+    [10, null],
+  ])('%i minutes into a Buy without a response is %s', async (minutes, expectedOperation) => {
+    const { billing, controller } = createPurchaseHarness();
+    billing.outcome.replaceState('timeout');
+    controller.runOperation('buy');
+
+    await jest.advanceTimersByTimeAsync(minutes * 60_000);
+
+    expect(getRunningOperation(controller.getState())).toBe(expectedOperation);
+  });
+
+  test('keeps running when its screen closes', () => {
+    const { billing, controller } = createPurchaseHarness();
+    billing.outcome.replaceState('timeout');
+    const detachView = controller.attachView();
+    controller.runOperation('buy');
+
+    detachView();
+
+    expect(getRunningOperation(controller.getState())).toBe('buy');
+  });
+
+  test('keeps running when a check finds no change', async () => {
+    const { billing, controller } = createPurchaseHarness();
+    billing.buy = delayResponse(OWNED_RESULT, 1000);
+    controller.runOperation('buy');
+
+    await controller.verifyEntitlement();
+
+    expect(getRunningOperation(controller.getState())).toBe('buy');
+  });
+});
+
+test('pollEntitlement sends no check while one is in flight', async () => {
+  const { billing, controller } = createPurchaseHarness();
+  billing.outcome.replaceState('timeout');
+  const currentEntitlement = jest.spyOn(billing, 'currentEntitlement');
+
+  controller.pollEntitlement();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(currentEntitlement).toHaveBeenCalledTimes(1);
+});
+
+test('pollEntitlement continues after a check without a response', async () => {
+  const { billing, entitlement, controller } = createPurchaseHarness();
+  billing.purchase.replaceState('owned');
+  jest.spyOn(billing, 'currentEntitlement').mockReturnValueOnce(new Promise(() => {}));
+
+  controller.pollEntitlement();
+  await jest.advanceTimersByTimeAsync(20_000);
 
   expect(entitlement.getState().full).toBe(true);
 });
 
-test('a declined payment is no longer pending after the next check', async () => {
-  const { billing, controller } = createHarness();
-  billing.outcome.replaceState('pending');
-  await controller.runOperation('buy');
-  billing.purchase.replaceState('notOwned');
+test('the late failure of an earlier price request keeps the current price', async () => {
+  const { billing, controller } = createPurchaseHarness();
+  jest.spyOn(billing, 'getPrice').mockImplementationOnce(delayResponse(null, 5000));
+  controller.loadPrice();
+  await controller.loadPrice();
 
-  await controller.verifyEntitlement();
-
-  expect(controller.isPaymentPending.getState()).toBe(false);
-});
-
-test('a slow check does not clear a payment that became pending since it started', async () => {
-  const { billing, controller } = createHarness();
-  billing.outcome.replaceState('pending');
-  billing.currentEntitlement = respondLateWithNotOwned;
-  controller.verifyEntitlement();
-
-  await controller.runOperation('buy');
   await jest.runAllTimersAsync();
 
-  expect(controller.isPaymentPending.getState()).toBe(true);
-});
-
-test('an operation without an answer ends as unavailable after the timeout', async () => {
-  const { billing, controller } = createHarness();
-  billing.outcome.replaceState('timeout');
-  const statusPromise = controller.runOperation('restore');
-
-  await jest.advanceTimersByTimeAsync(OWNERSHIP_TIMEOUT_MS);
-
-  expect(await statusPromise).toBe('unavailable');
+  expect(controller.getState().price).toBe('4.99 دلار');
 });
