@@ -1,19 +1,23 @@
-import { screen } from '@testing-library/react-native';
-import { createTestBook } from '@/__tests__/support/books';
+import { screen, within } from '@testing-library/react-native';
+import { createBookFromCouplets, createTestBook } from '@/__tests__/support/books';
 import { readStoredValue, renderApp } from '@/__tests__/support/render-app';
-import { book } from '@/__tests__/support/sample-content';
+import { book, freePoem, lockedPoem, shortPoem } from '@/__tests__/support/sample-content';
 import {
   completePurchase,
   dispatchEvent,
   getButton,
+  getCoupletRow,
+  HIGHLIGHT_STYLE,
   isTextExposed,
   listHighlightedCouplets,
   pressButton,
+  queryUnlockTitle,
   typeQuery,
 } from '@/__tests__/support/screen';
-import { TEST_DATE } from '@/__tests__/support/stored-data';
+import { createPosition, TEST_DATE } from '@/__tests__/support/stored-data';
 import { formatSectionName } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
+import type { SourceCouplet } from '@/scripts/content/ganjoor-source';
 
 const freeCouplet = book.getCouplet('p101-1');
 const lockedFirstMatch = book.getCouplet('p107-3');
@@ -29,17 +33,79 @@ async function readRecentTexts() {
   return ((await readStoredValue('recentQueries')) ?? []).map(({ text }) => text);
 }
 
-test('results are grouped by section in book order', async () => {
-  await enterSearchQuery('آسمان');
-  await pressButton(t('search.scope.verses'));
+function listGroupHeadings() {
+  return screen.getAllByRole('heading', { name: /\(/ }).map(({ children }) => children.join(''));
+}
 
-  const headings = screen
-    .getAllByRole('heading', { name: /\(/ })
-    .map(({ props }) => props.children);
+test('exact matches are grouped by section in book order', async () => {
+  await enterSearchQuery('سمان');
 
-  expect(headings).toEqual(
+  expect(listGroupHeadings()).toEqual(
     ['s0', 's2', 's3'].map((id) => `${formatSectionName(book.getSection(id))} (۱)`),
   );
+});
+
+test('poems are listed before couplets', async () => {
+  await enterSearchQuery('گربه');
+
+  expect(listGroupHeadings()).toEqual(['شعرها (۱)', 'باب ششم، در خرسندی (۱)']);
+});
+
+test('words in any order have their own heading after the exact matches', async () => {
+  const couplets: SourceCouplet[] = [
+    ['سرخ است گل', 'در باغ'],
+    ['گل سرخ', 'در دشت'],
+  ];
+
+  await enterSearchQuery('گل سرخ', { book: createBookFromCouplets([couplets]) });
+
+  expect(listGroupHeadings()).toEqual(['دیباچه، در آزمون (۱)', 'بیت‌هایی با همین واژه‌ها (۱)']);
+});
+
+describe('a poem result', () => {
+  test('shows its name, summary and location', async () => {
+    await enterSearchQuery('خیاط داروغه');
+
+    expect(getButton(shortPoem.name)).toHaveTextContent(
+      /داروغه و خیاط.*مالیات او را می‌بخشد.*باب اول.*شعر ۲/,
+    );
+  });
+
+  test('highlights the query in its name', async () => {
+    await enterSearchQuery('پرخور');
+
+    expect(within(getButton('موش پرخور')).getByText('پرخور')).toHaveStyle(HIGHLIGHT_STYLE);
+  });
+
+  test('opens the poem at its top, although it was read further', async () => {
+    await enterSearchQuery(freePoem.name, {
+      storedData: { position: createPosition(freePoem, 30) },
+    });
+
+    await pressButton(freePoem.name);
+
+    expect(getCoupletRow(0)).toBeOnTheScreen();
+  });
+
+  test('says that its poem is locked', async () => {
+    await enterSearchQuery(lockedPoem.name);
+
+    expect(getButton(lockedPoem.name)).toHaveAccessibleName(new RegExp(`${t('common.locked')}$`));
+  });
+
+  test('opens Unlock for a locked poem', async () => {
+    await enterSearchQuery(lockedPoem.name);
+
+    await pressButton(lockedPoem.name);
+
+    expect(queryUnlockTitle()).toBeOnTheScreen();
+  });
+
+  test('is not listed under the nothing-found message', async () => {
+    await enterSearchQuery('فروتنی');
+
+    expect(screen.queryByText(t('search.nothingFound'))).toBeNull();
+  });
 });
 
 test('a verse result opens the Reader at its couplet', async () => {
@@ -103,11 +169,24 @@ test('no match shows the tip', async () => {
   expect(screen.getByText(t('search.nothingFoundTip'))).toBeOnTheScreen();
 });
 
-test('a near match is listed under the nothing-found message', async () => {
-  await enterSearchQuery('برافراشت بی طناب آسمان');
+describe('a misquoted line', () => {
+  beforeEach(() => enterSearchQuery('برافراشت بی طناب آسمان'));
 
-  expect(screen.getByText(t('search.nothingFound'))).toBeOnTheScreen();
-  expect(getButton(freeCouplet.first)).toBeOnTheScreen();
+  test('lists the closest couplet with the shared words highlighted', () => {
+    expect(within(getButton(freeCouplet.first)).getByText('برافراشت بی')).toHaveStyle(
+      HIGHLIGHT_STYLE,
+    );
+  });
+
+  test('has no nothing-found message', () => {
+    expect(screen.queryByText(t('search.nothingFound'))).toBeNull();
+  });
+});
+
+test('the location of a result joins «بیت» to its number with a no-break space', async () => {
+  await enterSearchQuery('آسمان');
+
+  expect(getButton(freeCouplet.first).props.accessibilityLabel).toContain('بیت\u00a0۲');
 });
 
 describe('recent queries', () => {

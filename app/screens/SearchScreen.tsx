@@ -7,8 +7,8 @@ import { QueryInput } from '@/components/ui/QueryInput';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Toolbar } from '@/components/ui/Toolbar';
 import { useSearchIndex } from '@/contexts/BookContext';
-import { useUserData } from '@/contexts/UserDataContext';
-import { addRecentQuery } from '@/lib/search/recent-queries';
+import { useEntitlement } from '@/contexts/EntitlementContext';
+import { useRecentQueries } from '@/hooks/use-recent-queries';
 import { type SearchScope, searchBook } from '@/lib/search/search';
 import { t } from '@/locales/i18n';
 
@@ -16,15 +16,15 @@ const SCOPES: SearchScope[] = ['all', 'verses', 'glossary'];
 
 export function SearchScreen(): ReactNode {
   const searchIndex = useSearchIndex();
-  const { recentQueries } = useUserData();
+  const entitlement = useEntitlement();
+  const { addQuery } = useRecentQueries();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
-  const results = searchBook(searchIndex, query, scope);
+  const results = searchBook(searchIndex, query, scope, entitlement);
 
   function submitQuery(): void {
     Keyboard.dismiss();
-    const recentQuery = { text: query.trim(), at: new Date().toISOString() };
-    recentQueries.replaceState(addRecentQuery(recentQueries.getState(), recentQuery));
+    addQuery(query);
   }
 
   return (

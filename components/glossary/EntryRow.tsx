@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBookFonts } from '@/contexts/BookFontsContext';
 import type { GlossEntry } from '@/lib/book/book-package';
-import { findTextHighlights } from '@/lib/search/highlight';
+import { findHeadwordHighlights, findTextHighlights } from '@/lib/search/highlight';
 import { joinLabels } from '@/locales/labels';
 import { SPACING } from '@/theme/tokens';
 
@@ -30,7 +30,7 @@ export function EntryRow({ entry, query = '', onOpen }: EntryRowProps): ReactNod
   return (
     <Control label={joinLabels(headword, meaning)} onPress={openEntry} style={styles.row}>
       <AppText variant={bookFonts.listHeadword}>
-        <Highlights text={headword} spans={findTextHighlights(headword, query)} />
+        <Highlights text={headword} spans={findHeadwordHighlights(entry, query)} />
       </AppText>
       <AppText color="textMuted" variant={bookFonts.meaning}>
         <Highlights text={meaning} spans={findTextHighlights(meaning, query)} />

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { useBook } from '@/contexts/BookContext';
+import { useSearchIndex } from '@/contexts/BookContext';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
-import { filterGlossEntries } from '@/lib/glossary/filter-entries';
 import { type GlossaryRow, groupSenses } from '@/lib/glossary/letter-rows';
+import { filterGlossEntries } from '@/lib/search/glossary-search';
 import { t } from '@/locales/i18n';
 import { EntryList } from './EntryList';
 
@@ -15,9 +15,9 @@ interface FilteredListProps {
 }
 
 export function FilteredList({ query, onClear }: FilteredListProps): ReactNode {
-  const { glossEntries } = useBook();
+  const { glossary } = useSearchIndex();
   const listRef = useScrollReset<GlossaryRow>(query);
-  const entries = filterGlossEntries(glossEntries, query);
+  const entries = filterGlossEntries(glossary, query);
   if (entries.length > 0)
     return <EntryList ref={listRef} rows={groupSenses(entries)} query={query} />;
   return (

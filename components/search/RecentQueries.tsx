@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useUserData } from '@/contexts/UserDataContext';
+import { useRecentQueries } from '@/hooks/use-recent-queries';
 import { t } from '@/locales/i18n';
 
 export function RecentQueries({ onSelect }: { onSelect(query: string): void }): ReactNode {
-  const { recentQueries } = useUserData();
-  const queries = useStore(recentQueries);
+  const { queries, clearQueries } = useRecentQueries();
   if (queries.length === 0) {
     return (
       <EmptyState
@@ -26,11 +24,7 @@ export function RecentQueries({ onSelect }: { onSelect(query: string): void }): 
     <>
       <View style={styles.titleRow}>
         <Heading title={t('search.recent')} />
-        <Button
-          variant="plain"
-          label={t('search.clearRecent')}
-          onPress={() => recentQueries.replaceState([])}
-        />
+        <Button variant="plain" label={t('search.clearRecent')} onPress={clearQueries} />
       </View>
       {queries.map(({ text }, index) => (
         <Card key={text} isFirst={index === 0} isLast={index === queries.length - 1}>

@@ -1,23 +1,21 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CoupletLink } from '@/components/book/CoupletLink';
-import { EntryRow } from '@/components/glossary/EntryRow';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
 import { List } from '@/components/ui/List';
 import { useBook } from '@/contexts/BookContext';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
-import { findCoupletHighlights, findNearHighlights } from '@/lib/search/highlight';
-import { MAX_RESULT_COUNT, type SearchResults, type SearchScope } from '@/lib/search/search';
+import { MAX_RESULT_COUNT } from '@/lib/search/result-cap';
+import type { SearchResults, SearchScope } from '@/lib/search/search';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 import { RecentQueries } from './RecentQueries';
-import { createResultRows, isGlossEntry, type ResultRow } from './result-rows';
+import { ResultCard } from './ResultCard';
+import { createResultRows, type ResultRow } from './result-rows';
 
-/** Each keystroke renders every mounted row again, so few are mounted beyond the viewport. */
-const DRAW_DISTANCE = 80;
+/** Each keystroke renders every mounted row, so none is mounted beyond the viewport until a scroll. */
+const TYPING_LIST_PROPS = { drawDistance: 0 };
 
 interface ResultListProps {
   query: string;
@@ -36,45 +34,44 @@ export function ResultList({
   onOpen,
 }: ResultListProps): ReactNode {
   const book = useBook();
-  const listRef = useScrollReset<ResultRow>(`${scope}:${query}`);
-  const findHighlights = results?.totalCount === 0 ? findNearHighlights : findCoupletHighlights;
+  const searchKey = `${scope}:${query}`;
+  const listRef = useScrollReset<ResultRow>(searchKey);
+  const [scrolledSearchKey, setScrolledSearchKey] = useState<string | null>(null);
+  const rows = results ? createResultRows(book, results) : [];
   return (
     <List
       ref={listRef}
       hasMargins
-      drawDistance={DRAW_DISTANCE}
-      data={results ? createResultRows(book, results) : []}
-      keyExtractor={(row) => row.result.id}
-      getItemType={(row) => (isGlossEntry(row.result) ? 'entry' : 'couplet')}
+      {...(scrolledSearchKey !== searchKey && TYPING_LIST_PROPS)}
+      onScroll={() => setScrolledSearchKey(searchKey)}
+      data={rows}
+      keyExtractor={(row) => row.item.id}
+      getItemType={(row) => (row.kind === 'poem' || row.kind === 'entry' ? row.kind : 'couplet')}
       ListHeaderComponent={
         results ? (
-          <ResultSummary totalCount={results.totalCount} />
+          <ResultSummary isEmpty={rows.length === 0} totalCount={results.totalCount} />
         ) : (
           <RecentQueries onSelect={onSelectQuery} />
         )
       }
-      renderItem={({ item: { result, heading, isLast } }) => (
+      renderItem={({ item: row }) => (
         <>
-          {heading !== null && <Heading title={heading} />}
-          <Card isFirst={heading !== null} isLast={isLast}>
-            {isGlossEntry(result) ? (
-              <EntryRow entry={result} query={query} onOpen={onOpen} />
-            ) : (
-              <CoupletLink
-                couplet={result}
-                highlights={findHighlights(result, query)}
-                onOpen={onOpen}
-              />
-            )}
-          </Card>
+          {row.heading !== null && <Heading title={row.heading} />}
+          <ResultCard row={row} query={query} onOpen={onOpen} />
         </>
       )}
     />
   );
 }
 
-function ResultSummary({ totalCount }: { totalCount: number }): ReactNode {
-  if (totalCount === 0) {
+function ResultSummary({
+  isEmpty,
+  totalCount,
+}: {
+  isEmpty: boolean;
+  totalCount: number;
+}): ReactNode {
+  if (isEmpty) {
     return (
       <EmptyState
         icon="search-outline"

@@ -1,4 +1,5 @@
 import { expect, type Page, test } from '@playwright/test';
+import { createPosition } from '@/__tests__/support/stored-data';
 import {
   enterSearchQuery,
   getButton,
@@ -49,4 +50,23 @@ test('a couplet copied from the Reader is found when pasted', async ({ page, con
 
   await expect(getButton(page, getCouplet(freePoem, 1).first)).toBeVisible();
   await expect(page.getByText(t('search.nothingFound'))).toBeHidden();
+});
+
+test('the closest couplet to a misquoted line is in view on a small phone', async ({ page }) => {
+  const { first } = getCouplet(freePoem, 0);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchApp(page);
+
+  await enterSearchQuery(page, `${first} هواپیما`);
+
+  await expect(getButton(page, first)).toBeInViewport({ ratio: 0.5 });
+});
+
+test('a poem result opens a half-read poem at its top', async ({ page }) => {
+  await launchApp(page, { storedData: { position: createPosition(freePoem, 30) } });
+  await enterSearchQuery(page, freePoem.name);
+
+  await getButton(page, freePoem.name).tap();
+
+  await expect(getCoupletRow(page, 0)).toBeInViewport();
 });

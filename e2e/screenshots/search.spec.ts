@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { TEST_DATE } from '@/__tests__/support/stored-data';
 import { enterSearchQuery, getButton } from '@/e2e/support/app';
-import { book, freePoem, getCouplet } from '@/e2e/support/book';
+import { book, freePoem, getCouplet, lockedPoem } from '@/e2e/support/book';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { captureScene } from './scene';
@@ -23,7 +23,13 @@ captureScene('search-recent', { storedData: { recentQueries } }, (page) =>
 captureScene('search-results', {}, (page) => enterSearchQuery(page, 'اسمان'));
 captureScene('search-capped', {}, (page) => enterSearchQuery(page, 'که'));
 captureScene('search-nothing', {}, (page) => enterSearchQuery(page, 'هواپیما'));
-captureScene('search-near', {}, (page) =>
+captureScene('search-poems', {}, (page) => enterSearchQuery(page, 'فروتنی'));
+captureScene('search-story', {}, (page) => enterSearchQuery(page, lockedPoem.name));
+captureScene('search-any-order', {}, (page) => {
+  const { first, second } = getCouplet(freePoem, 0);
+  return enterSearchQuery(page, [second, first].map((text) => text.split(' ').at(-1)).join(' '));
+});
+captureScene('search-fuzzy', {}, (page) =>
   enterSearchQuery(page, `${getCouplet(freePoem, 0).first} هواپیما`),
 );
 captureScene('search-locked', {}, (page) =>
@@ -37,6 +43,7 @@ captureScene('search-glossary', {}, async (page) => {
 
 captureScene('glossary', {}, (page) => filterGlossary(page, ''));
 captureScene('glossary-filter', {}, (page) => filterGlossary(page, homograph.normHeadword));
+captureScene('glossary-form', {}, (page) => filterGlossary(page, 'بخسبد'));
 captureScene('glossary-no-match', {}, (page) => filterGlossary(page, 'هواپیما'));
 
 captureScene('glossary-entry', {}, async (page) => {

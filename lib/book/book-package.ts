@@ -25,6 +25,8 @@ export interface Poem {
   summary: string;
   /** Search terms in modern Persian; never displayed. */
   keywords: string[];
+  /** The words of each field that poem search ranks on, from `createTermText`. */
+  termTexts: Record<'name' | 'title' | 'keywords' | 'summary' | 'verses', string>;
   coupletIds: string[];
   audioId: string | null;
 }
@@ -59,6 +61,8 @@ export interface GlossEntry {
   id: string;
   headword: string;
   normHeadword: string;
+  /** The distinct forms that the poems use, other than the headword. */
+  normForms: string[];
   /** The alphabet letter that the entry is listed under. */
   letter: string;
   meaning: string;

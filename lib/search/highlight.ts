@@ -1,40 +1,59 @@
-import type { Couplet, TextSpan } from '@/lib/book/book-package';
-import { joinWords, removeSeparators, splitWords, type Word } from '@/lib/persian/normalize';
+import type { Couplet, GlossEntry, TextSpan } from '@/lib/book/book-package';
+import {
+  joinWords,
+  normalizeText,
+  removeSeparators,
+  splitWords,
+  type Word,
+} from '@/lib/persian/normalize';
 import { joinHemistichs } from '@/lib/reading/text-segments';
-import { createNearTerms } from './near-matches';
-import { parseQuery } from './query';
+import { createWordPatterns } from './any-order-search';
+import { findSimilarWords } from './fuzzy-search';
+import { findTermWords } from './poem-terms';
+import { parseQuery, type Query } from './query';
 
-const WHOLE_TEXT_PATTERN = /.+/g;
+/** The rule by which a result matched. The same rule selects its highlighted words. */
+export type MatchKind = 'exact' | 'anyOrder' | 'fuzzy' | 'poem';
+
+const WORD_FINDERS: Record<MatchKind, (words: Word[], query: Query) => Word[]> = {
+  exact: (words, query) => findMatchedWords(words, [query.phrasePattern]),
+  anyOrder: (words, query) => findMatchedWords(words, createWordPatterns(query)),
+  fuzzy: findSimilarWords,
+  poem: findTermWords,
+};
 
 /** Returns the matches of `queryText` as offsets into `first + "\n" + second`. */
-export function findCoupletHighlights(couplet: Couplet, queryText: string): TextSpan[] {
-  const query = parseQuery(queryText);
-  if (query === null) return [];
-  const isQuoted = query.letters.includes(removeSeparators(couplet.normFirst + couplet.normSecond));
-  const patterns = isQuoted ? [WHOLE_TEXT_PATTERN] : [query.wholeWordPattern, query.partialPattern];
-  return findHighlights(joinHemistichs(couplet), patterns);
+export function findCoupletHighlights(
+  couplet: Couplet,
+  queryText: string,
+  matchKind?: MatchKind,
+): TextSpan[] {
+  return findTextHighlights(joinHemistichs(couplet), queryText, matchKind);
 }
 
-/** Returns the words of `queryText` that a near match contains, in the same offsets. */
-export function findNearHighlights(couplet: Couplet, queryText: string): TextSpan[] {
-  const query = parseQuery(queryText);
-  if (query === null) return [];
-  const patterns = createNearTerms(query).map((term) => term.pattern);
-  return findHighlights(joinHemistichs(couplet), patterns);
-}
-
-export function findTextHighlights(text: string, queryText: string): TextSpan[] {
-  const query = parseQuery(queryText);
-  return query === null ? [] : findHighlights(text, [query.wholeWordPattern, query.partialPattern]);
+/** An entry that was found only by one of its forms has its whole headword highlighted. */
+export function findHeadwordHighlights(entry: GlossEntry, queryText: string): TextSpan[] {
+  const spans = findTextHighlights(entry.headword, queryText);
+  const letters = removeSeparators(normalizeText(queryText));
+  const matchesForm =
+    letters !== '' &&
+    entry.normForms.some((normForm) => removeSeparators(normForm).startsWith(letters));
+  return spans.length === 0 && matchesForm ? [{ start: 0, end: entry.headword.length }] : spans;
 }
 
 /**
  * Returns sorted spans, one for each run of matched words within a line. They cover whole words,
  * because a span boundary inside a word breaks letter joining on Android.
  */
-function findHighlights(text: string, patterns: RegExp[]): TextSpan[] {
+export function findTextHighlights(
+  text: string,
+  queryText: string,
+  matchKind: MatchKind = 'exact',
+): TextSpan[] {
+  const query = parseQuery(queryText);
+  if (query === null) return [];
   const words = splitWords(text);
-  const matchedWords = findMatchedWords(words, patterns);
+  const matchedWords = new Set(WORD_FINDERS[matchKind](words, query));
   const spans: TextSpan[] = [];
   let currentSpan: TextSpan | null = null;
   for (const word of words) {
@@ -51,15 +70,13 @@ function findHighlights(text: string, patterns: RegExp[]): TextSpan[] {
 }
 
 /** The number of spaces before an offset of the normalized text is the index of its word. */
-function findMatchedWords(words: Word[], patterns: RegExp[]): Set<Word> {
+function findMatchedWords(words: Word[], patterns: RegExp[]): Word[] {
   const normText = joinWords(words);
   const matches = patterns.flatMap((pattern) => [...normText.matchAll(pattern)]);
-  return new Set(
-    matches.flatMap(({ 0: matchedText, index }) => {
-      const firstWordIndex = countSpaces(normText.slice(0, index));
-      return words.slice(firstWordIndex, firstWordIndex + countSpaces(matchedText) + 1);
-    }),
-  );
+  return matches.flatMap(({ 0: matchedText, index }) => {
+    const firstWordIndex = countSpaces(normText.slice(0, index));
+    return words.slice(firstWordIndex, firstWordIndex + countSpaces(matchedText) + 1);
+  });
 }
 
 function countSpaces(text: string): number {

@@ -1,4 +1,5 @@
 import type { Query } from './query';
+import { prioritizeItems } from './ranking';
 import { findRecords, type TextIndex } from './text-index';
 
 export interface Match<Item> {
@@ -10,9 +11,14 @@ export interface Match<Item> {
 /** Returns the matches in item order. */
 export function findMatches<Item>(index: TextIndex<Item>, query: Query): Match<Item>[] {
   const matches: Match<Item>[] = [];
-  for (const { item, normText } of findRecords(index, query.keywords)) {
+  for (const { item, normText } of findRecords(index, query.spellingGroups)) {
     const isWholeWord = containsPattern(normText, query.wholeWordPattern);
-    if (isWholeWord || containsPattern(normText, query.partialPattern)) {
+    // `includes` decides most records, at a fraction of the pattern's cost.
+    if (
+      isWholeWord ||
+      normText.includes(query.normText) ||
+      containsPattern(normText, query.phrasePattern)
+    ) {
       matches.push({ item, isWholeWord });
     }
   }
@@ -26,7 +32,5 @@ export function containsPattern(normText: string, pattern: RegExp): boolean {
 
 /** Returns the items with whole-word matches first, and otherwise in the order of `matches`. */
 export function rankMatches<Item>(matches: Match<Item>[]): Item[] {
-  const wholeWordMatches = matches.filter((match) => match.isWholeWord);
-  const partialMatches = matches.filter((match) => !match.isWholeWord);
-  return wholeWordMatches.concat(partialMatches).map((match) => match.item);
+  return prioritizeItems(matches, (match) => match.isWholeWord).map((match) => match.item);
 }

@@ -60,6 +60,7 @@ function createPoems(section: SourceSection, sectionOrder: number): Poem[] {
     name: '',
     summary: '',
     keywords: [],
+    termTexts: { name: '', title: '', keywords: '', summary: '', verses: '' },
     coupletIds: couplets.map((_, index) => formatCoupletId(poemId, index)),
     audioId: null,
   }));

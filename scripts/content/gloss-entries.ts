@@ -1,6 +1,7 @@
 import type { Couplet, GlossEntry } from '@/lib/book/book-package';
 import { createSortKey, findInitialLetter } from '@/lib/persian/alphabet';
 import { getSpelling, normalizeText } from '@/lib/persian/normalize';
+import { getSpanText } from '@/lib/reading/text-segments';
 import type { ValidationIssue } from './content-error';
 import type { EntryRow } from './glossary-source';
 
@@ -16,16 +17,26 @@ export function createGlossEntries(
   const coupletIdsByGlossId = groupValues(
     couplets.flatMap(({ id, wordRefs }) => wordRefs.map(({ glossId }) => [glossId, id] as const)),
   );
+  const normFormsByGlossId = groupValues(
+    couplets.flatMap((couplet) =>
+      couplet.wordRefs.map(
+        (wordRef) => [wordRef.glossId, normalizeText(getSpanText(couplet, wordRef))] as const,
+      ),
+    ),
+  );
   const sortedRows = sortRows(rows);
   const glossIdsBySpelling = groupValues(
     sortedRows.map(({ headword, glossId }) => [getSpelling(headword), glossId]),
   );
   return sortedRows.map(({ glossId, headword, meaning }) => {
     const senseIds = [...(glossIdsBySpelling.get(getSpelling(headword)) ?? [])];
+    const normHeadword = normalizeText(headword);
+    const normForms = [...(normFormsByGlossId.get(glossId) ?? [])];
     return {
       id: glossId,
       headword,
-      normHeadword: normalizeText(headword),
+      normHeadword,
+      normForms: normForms.filter((normForm) => normForm !== normHeadword),
       letter: findInitialLetter(headword) ?? '',
       meaning,
       normMeaning: normalizeText(meaning),

@@ -1,4 +1,7 @@
+import { createBook } from '@/lib/book/book';
 import type { BookPackage, Poem } from '@/lib/book/book-package';
+import { joinHemistichs } from '@/lib/reading/text-segments';
+import { createTermText } from '@/lib/search/poem-terms';
 import type { ValidationIssue } from './content-error';
 import { indexRows, readTableDirectory } from './table-directory';
 import { parseNumber, type TableRow } from './table-file';
@@ -23,14 +26,30 @@ export function addPoemMetadata(
   const rowsById = indexRows(table, 'poemId', poemIdGroups, issues);
   issues.push(...findUniqueTextIssues(rowsById, 'name'));
   issues.push(...findUniqueTextIssues(rowsById, 'summary'));
+  const { getCouplet } = createBook(bookPackage);
   const poems = bookPackage.poems.map((poem) => {
     const row = rowsById.get(poem.id);
     if (row === undefined) return poem;
     issues.push(...findCoupletCountIssues(poem, row));
-    const keywords = row.keywords.split(KEYWORD_SEPARATOR).filter(Boolean);
-    return { ...poem, name: row.name, summary: row.summary, keywords };
+    return describePoem(poem, row, poem.coupletIds.map(getCouplet));
   });
   return { ...bookPackage, poems };
+}
+
+function describePoem(poem: Poem, { name, summary, keywords }: PoemRow, couplets: Couplet[]): Poem {
+  return {
+    ...poem,
+    name,
+    summary,
+    keywords: keywords.split(KEYWORD_SEPARATOR).filter(Boolean),
+    termTexts: {
+      name: createTermText(name),
+      title: createTermText(poem.title),
+      keywords: createTermText(keywords),
+      summary: createTermText(summary),
+      verses: createTermText(couplets.map(joinHemistichs).join(' ')),
+    },
+  };
 }
 
 function findCoupletCountIssues(

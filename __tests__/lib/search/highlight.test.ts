@@ -1,11 +1,12 @@
 import { assert, nat, pre, property, tuple } from 'fast-check';
 import { createBookFromCouplets } from '@/__tests__/support/books';
 import { PROPERTY_OPTIONS, persianText } from '@/__tests__/support/persian-arbitraries';
+import { book } from '@/__tests__/support/sample-content';
 import type { TextSpan } from '@/lib/book/book-package';
 import { normalizeText, splitWords } from '@/lib/persian/normalize';
 import {
   findCoupletHighlights,
-  findNearHighlights,
+  findHeadwordHighlights,
   findTextHighlights,
 } from '@/lib/search/highlight';
 
@@ -42,49 +43,75 @@ test.each([
   );
 });
 
-test('findCoupletHighlights marks both hemistichs of a couplet that the query quotes', () => {
-  const { couplet, text } = createCouplet('ابر بارید', 'جوی پر شد');
-  const spans = findCoupletHighlights(couplet, 'ابر بارید / جوی پر شد\nدیباچه، شعر ۱');
-  expect(sliceSpans(text, spans)).toEqual(['ابر بارید', 'جوی پر شد']);
+test.each([
+  ['anyOrder', 'نگاه آسمان', ['آسمانِ', 'نگاه']],
+  ['fuzzy', 'به آسمان کبود نگاه کرد', ['به آسمانِ', 'نگاه کرد']],
+  ['fuzzy', 'آصمانی', ['آسمانِ']],
+] as const)(
+  'findCoupletHighlights marks the words of the %s match «%s»',
+  (kind, query, expectedTexts) => {
+    const spans = findCoupletHighlights(example.couplet, query, kind);
+    expect(sliceSpans(example.text, spans)).toEqual(expectedTexts);
+  },
+);
+
+test.each(['anyOrder', 'fuzzy', 'poem'] as const)(
+  'findTextHighlights of kind %s skips a word that only ends with a query word',
+  (kind) => {
+    const text = 'کاروان و نوشیروان با آب روان';
+    expect(sliceSpans(text, findTextHighlights(text, 'روان آب', kind))).toEqual(['آب روان']);
+  },
+);
+
+test('findTextHighlights of kind poem marks other forms of the terms, and no stop word', () => {
+  const text = 'یتیم و درویشی';
+  const spans = findTextHighlights(text, 'درویش و یتیمان', 'poem');
+  expect(sliceSpans(text, spans)).toEqual(['یتیم', 'درویشی']);
 });
 
-test('findNearHighlights marks the query words that the couplet contains', () => {
-  const spans = findNearHighlights(example.couplet, 'به آسمان کبود نگاه کرد');
-  expect(sliceSpans(example.text, spans)).toEqual(['به آسمانِ', 'نگاه کرد']);
+test.each([
+  ['marks the headword for one of its forms', 'بهل', [{ start: 0, end: 5 }]],
+  ['marks nothing for a word of the meaning', 'رها', []],
+  ['marks nothing without a query', '', []],
+])('findHeadwordHighlights %s', (_, query, expectedSpans) => {
+  expect(findHeadwordHighlights(book.getGlossEntry('heshtan-let'), query)).toEqual(expectedSpans);
 });
 
 test('findTextHighlights returns offsets into the displayed text', () => {
   expect(findTextHighlights('زَخمی، آزرده', 'ازر')).toEqual([{ start: 7, end: 12 }]);
 });
 
-describe.each([
-  ['findCoupletHighlights', findCoupletHighlights],
-  ['findNearHighlights', findNearHighlights],
-])('%s', (_, findHighlights) => {
-  test('returns strictly increasing offsets', () => {
-    assert(
-      property(searchedCouplet, ({ couplet, query }) => {
-        const offsets = findHighlights(couplet, query).flatMap(({ start, end }) => [start, end]);
-        expect(offsets).toEqual([...new Set(offsets)].sort((left, right) => left - right));
-      }),
-      PROPERTY_OPTIONS,
-    );
-  });
+describe.each(['exact', 'anyOrder', 'fuzzy', 'poem'] as const)(
+  'findCoupletHighlights of kind %s',
+  (kind) => {
+    test('returns strictly increasing offsets', () => {
+      assert(
+        property(searchedCouplet, ({ couplet, query }) => {
+          const offsets = findCoupletHighlights(couplet, query, kind).flatMap(({ start, end }) => [
+            start,
+            end,
+          ]);
+          expect(offsets).toEqual([...new Set(offsets)].sort((left, right) => left - right));
+        }),
+        PROPERTY_OPTIONS,
+      );
+    });
 
-  test('returns spans of whole words inside one hemistich', () => {
-    assert(
-      property(searchedCouplet, ({ couplet, text, query }) => {
-        const words = splitWords(text);
-        for (const { start, end } of findHighlights(couplet, query)) {
-          expect(words.map((word) => word.start)).toContain(start);
-          expect(words.map((word) => word.end)).toContain(end);
-          expect(text.slice(start, end)).not.toContain('\n');
-        }
-      }),
-      PROPERTY_OPTIONS,
-    );
-  });
-});
+    test('returns spans of whole words inside one hemistich', () => {
+      assert(
+        property(searchedCouplet, ({ couplet, text, query }) => {
+          const words = splitWords(text);
+          for (const { start, end } of findCoupletHighlights(couplet, query, kind)) {
+            expect(words.map((word) => word.start)).toContain(start);
+            expect(words.map((word) => word.end)).toContain(end);
+            expect(text.slice(start, end)).not.toContain('\n');
+          }
+        }),
+        PROPERTY_OPTIONS,
+      );
+    });
+  },
+);
 
 test('findCoupletHighlights covers the text of the query', () => {
   assert(

@@ -1,10 +1,9 @@
 import { assert, constantFrom, infiniteStream, nat, pre, property } from 'fast-check';
 import { PROPERTY_OPTIONS, persianText, plainWords } from '@/__tests__/support/persian-arbitraries';
-import { createTestIndex } from '@/__tests__/support/search';
-import { searchBook } from '@/lib/search/search';
+import { searchHemistichs } from '@/__tests__/support/search';
 
 function countMatches(hemistich: string, query: string) {
-  return searchBook(createTestIndex([[hemistich, 'گل سرخ']]), query, 'verses')?.totalCount;
+  return searchHemistichs([hemistich], query)?.exactCouplets.length;
 }
 
 test.each([
@@ -18,6 +17,8 @@ test.each([
   ['a ZWNJ for a space', 'آن کوزه گر', 'کوزه\u200cگر'],
   ['a space for no separator', 'آن باغبان', 'باغ بان'],
   ['no separator for a space', 'آن باغ بان', 'باغبان'],
+  ['an added space in a word with a suffix', 'باغبانان', 'باغ بان'],
+  ['an omitted space in a word with a suffix', 'باغ بانان', 'باغبان'],
   ['from a word boundary at a ZWNJ', 'بی\u200cبرگ و بار', 'برگو بار'],
   ['an incomplete last word after a respaced one', 'کوزه\u200cگر خندید', 'کوزه گر خن'],
   ['an incomplete last word after a ZWNJ', 'پیر فرخنده\u200cخوی', 'فرخنده خ'],
@@ -37,8 +38,7 @@ test.each([
 
 test.each([
   ['an omitted space when the match starts inside a word', 'باغبان پیر', 'بانپیر'],
-  ['an omitted space when the match ends inside a word', 'باغبان پیر', 'باغبانپ'],
-  ['an added space inside a longer word', 'باغبانان', 'باغ بان'],
+  ['an omitted space when a short match ends inside a word', 'سر دیوار', 'سرد'],
   ['a joined ب with the letters به of one word', 'بهنام آمد', 'بنام'],
   ['«باز» with «به از»', 'سیب به از نار', 'باز'],
   ['«به از» with «باز»', 'در باز شد', 'به از'],
@@ -66,4 +66,10 @@ test('searchBook matches whole words under any choice of separators', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('searchBook keeps a match at every keystroke of a respaced compound', () => {
+  const query = 'خاک خاور زمین';
+  const prefixes = Array.from(query, (_, index) => query.slice(0, index + 2));
+  expect(prefixes.filter((prefix) => countMatches('از خاک خاورزمینی', prefix) !== 1)).toEqual([]);
 });

@@ -1,9 +1,9 @@
+import { createBookFromCouplets, sampleBook } from '@/__tests__/support/books';
 import { createTestEntries } from '@/__tests__/support/gloss-entries';
-import { createTestIndex, listCoupletIndexes } from '@/__tests__/support/search';
-import { MAX_QUERY_LENGTH } from '@/lib/search/query';
-import { MAX_RESULT_COUNT, searchBook } from '@/lib/search/search';
+import { createSearchBook, listCoupletIndexes, searchPackage } from '@/__tests__/support/search';
+import { FREE_ENTITLEMENT } from '@/lib/access/entitlement';
 
-const index = createTestIndex(
+const bookPackage = createSearchBook(
   [
     ['باغبان آمد', 'در را گشود'],
     ['ابر بارید', 'جوی پر شد'],
@@ -19,17 +19,21 @@ function repeatPair(count: number, text: string) {
 test.each(['', 'ب', ' بِ ', 'ب\u200c', 'بء', '(*\\'])(
   'searchBook returns null for %j, which has under two normalized characters',
   (query) => {
-    expect(searchBook(index, query, 'all')).toBeNull();
+    expect(searchPackage(bookPackage, query, 'all')).toBeNull();
   },
 );
 
 test('searchBook lists each matching couplet once, in book order', () => {
-  expect(listCoupletIndexes(searchBook(index, 'باغ', 'all')?.couplets)).toEqual([0, 2]);
+  expect(listCoupletIndexes(searchPackage(bookPackage, 'باغ', 'all')?.exactCouplets)).toEqual([
+    0, 2,
+  ]);
 });
 
 test('searchBook keeps book order across the spellings of a word', () => {
-  const spellingIndex = createTestIndex([...repeatPair(1, 'به جز'), ...repeatPair(1, 'بجز')]);
-  expect(listCoupletIndexes(searchBook(spellingIndex, 'بجز', 'all')?.couplets)).toEqual([0, 1]);
+  const spellingBook = createSearchBook([...repeatPair(1, 'به جز'), ...repeatPair(1, 'بجز')]);
+  expect(listCoupletIndexes(searchPackage(spellingBook, 'بجز', 'all')?.exactCouplets)).toEqual([
+    0, 1,
+  ]);
 });
 
 test.each([
@@ -39,36 +43,31 @@ test.each([
 ] as const)(
   'searchBook in scope %s returns %i entries and %i couplets',
   (scope, entryCount, coupletCount) => {
-    const results = searchBook(index, 'باغ', scope);
+    const results = searchPackage(bookPackage, 'باغ', scope);
     expect(results?.glossEntries).toHaveLength(entryCount);
-    expect(results?.couplets).toHaveLength(coupletCount);
+    expect(results?.exactCouplets).toHaveLength(coupletCount);
     expect(results?.totalCount).toBe(entryCount + coupletCount);
   },
 );
 
 test('searchBook does not match across two couplets', () => {
-  expect(searchBook(index, 'گشود ابر', 'all')?.totalCount).toBe(0);
+  expect(searchPackage(bookPackage, 'گشود ابر', 'all')?.totalCount).toBe(0);
 });
 
-test('searchBook finds the couplets of copied text that ends with an attribution', () => {
-  const copiedText = 'باغبان آمد / در را گشود\nابر بارید / جوی پر شد\nدیباچه، شعر ۱';
-  expect(listCoupletIndexes(searchBook(index, copiedText, 'all')?.couplets)).toEqual([0, 1]);
-});
-
-test('searchBook ignores the characters after MAX_QUERY_LENGTH', () => {
-  const query = `${'ابر'.padEnd(MAX_QUERY_LENGTH)}ناموجود`;
-  expect(listCoupletIndexes(searchBook(index, query, 'all')?.couplets)).toEqual([1]);
+test('searchBook ignores the characters after the first 200', () => {
+  const query = `${'ابر'.padEnd(200)}ناموجود`;
+  expect(listCoupletIndexes(searchPackage(bookPackage, query, 'all')?.exactCouplets)).toEqual([1]);
 });
 
 test('searchBook caps the rows and reports the total', () => {
-  const results = searchBook(createTestIndex(repeatPair(250, 'گل')), 'گل', 'all');
-  expect(results?.couplets).toHaveLength(MAX_RESULT_COUNT);
+  const results = searchPackage(createSearchBook(repeatPair(250, 'گل')), 'گل', 'all');
+  expect(results?.exactCouplets).toHaveLength(200);
   expect(results?.totalCount).toBe(250);
 });
 
 test('searchBook keeps whole-word matches over the cap, in book order', () => {
-  const largeIndex = createTestIndex([...repeatPair(250, 'گلدان'), ...repeatPair(2, 'گل')]);
-  const coupletIndexes = listCoupletIndexes(searchBook(largeIndex, 'گل', 'all')?.couplets);
+  const largeBook = createSearchBook([...repeatPair(250, 'گلدان'), ...repeatPair(2, 'گل')]);
+  const coupletIndexes = listCoupletIndexes(searchPackage(largeBook, 'گل', 'all')?.exactCouplets);
   expect(coupletIndexes?.slice(-3)).toEqual([197, 250, 251]);
 });
 
@@ -81,11 +80,44 @@ test.each([
   'searchBook divides the cap between $entryCount entries and $coupletCount couplets',
   ({ entryCount, coupletCount, expectedCounts }) => {
     const entries = createTestEntries(repeatPair(entryCount, 'گل'));
-    const results = searchBook(
-      createTestIndex(repeatPair(coupletCount, 'گل'), entries),
+    const results = searchPackage(
+      createSearchBook(repeatPair(coupletCount, 'گل'), entries),
       'گل',
       'all',
     );
-    expect([results?.glossEntries.length, results?.couplets.length]).toEqual(expectedCounts);
+    expect([results?.glossEntries.length, results?.exactCouplets.length]).toEqual(expectedCounts);
   },
 );
+
+test('searchBook gives any-order matches only the rows that exact matches leave', () => {
+  const largeBook = createSearchBook([...repeatPair(150, 'زرد گل'), ...repeatPair(150, 'گل زرد')]);
+  const results = searchPackage(largeBook, 'گل زرد');
+  expect([results?.exactCouplets.length, results?.anyOrderCouplets.length]).toEqual([150, 50]);
+});
+
+test.each([
+  ['keeps the partial matches of a free poem before locked whole words', false, 150],
+  ['keeps whole words first when every poem is accessible', true, 50],
+])('searchBook over the cap %s', (_, full, expectedCount) => {
+  const largeBook = createBookFromCouplets([repeatPair(150, 'گلدان'), repeatPair(150, 'گل')]);
+  const sections = [
+    { ...largeBook.sections[0], poemIds: ['p1'] },
+    { ...largeBook.sections[0], id: 's1', isFree: false, poemIds: ['p2'] },
+  ];
+  const results = searchPackage({ ...largeBook, sections }, 'گل', 'all', {
+    ...FREE_ENTITLEMENT,
+    full,
+  });
+  expect(results?.exactCouplets.filter(({ poemId }) => poemId === 'p1')).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('searchBook does not search the paraphrase of a locked couplet', () => {
+  const couplets = sampleBook.couplets.map((couplet) => ({ ...couplet, paraphrase: 'هواپیما' }));
+  expect(searchPackage({ ...sampleBook, couplets }, 'هواپیما')).toMatchObject({
+    poems: [],
+    fuzzyCouplets: [],
+    totalCount: 0,
+  });
+});
