@@ -1,6 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { type ReactNode, useRef, useState } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 import { Adjustable } from '@/components/ui/Adjustable';
 import { AppText } from '@/components/ui/AppText';
 import { useBottomSafeArea } from '@/contexts/BottomInsetContext';
@@ -22,6 +21,7 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
   const styles = useStyles(styleSheets);
   const marginBottom = useBottomSafeArea() + SPACING.sm;
   const [height, setHeight] = useState(0);
+  const stripTop = useRef(0);
   const letterHeight = height / letters.length;
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, letterHeight * 0.75));
 
@@ -29,47 +29,48 @@ export function LetterStrip({ letters, currentLetter, onSelect }: LetterStripPro
     return letters[Math.min(Math.max(letterIndex, 0), letters.length - 1)] ?? currentLetter;
   }
 
-  function handleDrag({ y }: { y: number }): void {
-    const letter = getLetter(Math.floor(y / letterHeight));
+  function handleTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    stripTop.current = nativeEvent.pageY - nativeEvent.locationY;
+    onSelect(getLetter(Math.floor(nativeEvent.locationY / letterHeight)));
+  }
+
+  /** Outside the strip, `locationY` refers to another view. */
+  function handleDrag({ nativeEvent }: GestureResponderEvent): void {
+    const letter = getLetter(Math.floor((nativeEvent.pageY - stripTop.current) / letterHeight));
     if (letter !== currentLetter) onSelect(letter);
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(({ y }) => onSelect(getLetter(Math.floor(y / letterHeight))))
-    .onUpdate(handleDrag)
-    // A fast drag can end beyond its last update.
-    .onEnd(handleDrag);
-
   return (
-    <GestureDetector gesture={gesture}>
-      <Adjustable
-        label={t('glossary.letterIndex')}
-        valueText={currentLetter}
-        onAdjust={(step) => onSelect(getLetter(letters.indexOf(currentLetter) + step))}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={[styles.strip, { marginBottom }]}
-      >
-        {letters.map((letter) => (
-          <View key={letter} style={[styles.cell, letter === currentLetter && styles.currentCell]}>
-            <AppText
-              variant="captionStrong"
-              color={letter === currentLetter ? 'onAccent' : 'accentText'}
-              maxFontScale={1}
-              style={[styles.letter, { fontSize }]}
-            >
-              {letter}
-            </AppText>
-          </View>
-        ))}
-      </Adjustable>
-    </GestureDetector>
+    <Adjustable
+      label={t('glossary.letterIndex')}
+      valueText={currentLetter}
+      onAdjust={(step) => onSelect(getLetter(letters.indexOf(currentLetter) + step))}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={handleTouchStart}
+      onResponderMove={handleDrag}
+      onResponderRelease={handleDrag}
+      style={[styles.strip, { marginBottom }]}
+    >
+      {letters.map((letter) => (
+        <View key={letter} style={[styles.cell, letter === currentLetter && styles.currentCell]}>
+          <AppText
+            variant="captionStrong"
+            color={letter === currentLetter ? 'onAccent' : 'accentText'}
+            maxFontScale={1}
+            style={[styles.letter, { fontSize }]}
+          >
+            {letter}
+          </AppText>
+        </View>
+      ))}
+    </Adjustable>
   );
 }
 
 const styleSheets = createStyleSheets((colors) => ({
-  strip: { paddingHorizontal: SPACING.xs },
+  strip: { paddingHorizontal: SPACING.xs, pointerEvents: 'box-only' },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', width: 26 },
   currentCell: { borderRadius: RADIUS.pill, backgroundColor: colors.accent },
   // A cell can be shorter than a line of text.

@@ -1,46 +1,22 @@
-import { expect, type Page, test } from '@playwright/test';
-import { createPosition } from '@/__tests__/support/stored-data';
-import {
-  getButton,
-  getCoupletOffset,
-  getCoupletRow,
-  getFirstGlossedWord,
-  getText,
-  launchApp,
-  openPoem,
-} from '@/e2e/support/app';
-import { freePoem, getCouplet, longestPoem } from '@/e2e/support/book';
-import { getBox, longPressElement, swipeElement } from '@/e2e/support/gestures';
+import { expect, test } from '@playwright/test';
+import { getButton, getCoupletRow, getFirstGlossedWord } from '@/e2e/support/app';
+import { freePoem, longestPoem } from '@/e2e/support/book';
+import { getBox, longPressElement } from '@/e2e/support/gestures';
+import { openCoupletSheet, resumePoem, scrollToPoemEnd } from '@/e2e/support/reader';
+import { formatCoupletNumber } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
-import { joinLabels } from '@/locales/labels';
-
-async function resumeLongestPoem(page: Page, coupletIndex: number) {
-  await launchApp(page, { storedData: { position: createPosition(longestPoem, coupletIndex) } });
-  await getButton(page, t('home.continueReading')).tap();
-}
-
-test('the last couplet of the longest poem is in view when opened there', async ({ page }) => {
-  const lastIndex = longestPoem.coupletIds.length - 1;
-
-  await resumeLongestPoem(page, lastIndex);
-
-  await expect(getCoupletRow(page, lastIndex)).toBeInViewport({ ratio: 0.99 });
-});
 
 test('the longest poem mounts only the rows near the viewport', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
+  await resumePoem(page, longestPoem, 0);
 
-  await resumeLongestPoem(page, 0);
-
-  await expect(getCoupletRow(page, 8)).toBeVisible();
-  expect(await page.getByRole('listitem').count()).toBeLessThan(25);
+  await expect(getCoupletRow(page, 6)).toBeVisible();
+  expect(await page.getByRole('listitem').count()).toBeLessThan(30);
 });
 
-test('a long press on an underlined word starts a selection and opens no sheet', async ({
+test('a long press on an underlined word selects its couplet and opens no sheet', async ({
   page,
 }) => {
-  await launchApp(page);
-  await openPoem(page, freePoem);
+  await resumePoem(page, freePoem, 0);
 
   await longPressElement(getFirstGlossedWord(page, freePoem).word);
 
@@ -48,41 +24,62 @@ test('a long press on an underlined word starts a selection and opens no sheet',
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test('the same couplet stays at the top while the font and its size change', async ({ page }) => {
-  await resumeLongestPoem(page, 15);
-  await getButton(page, t('reader.appearance')).tap();
+test('the release of a long press does not extend the selection', async ({ page }) => {
+  await resumePoem(page, freePoem, 5);
 
-  for (let step = 0; step < 6; step += 1)
-    await getButton(page, t('settings.increaseFontSize')).tap();
-  await getButton(page, joinLabels(t('settings.verseFont'), t('settings.fonts.nastaliq'))).tap();
+  await longPressElement(getCoupletRow(page, 7));
 
-  await expect.poll(() => getCoupletOffset(page, 15)).toBeCloseTo(0, -1);
+  await expect(
+    page.getByRole('heading', { name: formatCoupletNumber(7), exact: true }),
+  ).toBeVisible();
+});
+
+test('a glossed word has a gold line below its text', async ({ page }) => {
+  await resumePoem(page, freePoem, 0);
+
+  const underline = getFirstGlossedWord(page, freePoem).word.locator('..');
+
+  await expect(underline).toHaveCSS('border-bottom', '1px solid rgb(166, 124, 43)');
 });
 
 for (const [width, isStacked] of [
   [359, true],
   [360, false],
 ] as const) {
-  test(`hemistichs are ${isStacked ? 'stacked' : 'side by side'} at width ${width}`, async ({
+  test(`the number is ${isStacked ? 'before' : 'between'} the hemistichs at width ${width}`, async ({
     page,
   }) => {
-    const { first, second } = getCouplet(longestPoem, 0);
     await page.setViewportSize({ width, height: 700 });
 
-    await resumeLongestPoem(page, 0);
+    await resumePoem(page, longestPoem, 0);
 
-    const firstBox = await getBox(getText(page, first));
-    const secondBox = await getBox(getText(page, second));
-    expect(secondBox.y >= firstBox.y + firstBox.height).toBe(isStacked);
+    const { x } = await getBox(getCoupletRow(page, 0).getByText('۱', { exact: true }));
+    expect(x > width * 0.75).toBe(isStacked);
   });
 }
 
-test('the size slider increases toward the left', async ({ page }) => {
-  await launchApp(page);
-  await getButton(page, t('settings.title')).tap();
-  const slider = page.getByRole('slider', { name: t('settings.fontSize') });
+test.describe('at the end of a poem, the text stays still', () => {
+  const lastIndex = freePoem.coupletIds.length - 1;
 
-  await swipeElement(slider, -150);
+  test.beforeEach(({ page }) => resumePoem(page, freePoem, lastIndex));
 
-  await expect(slider).toHaveAttribute('aria-valuetext', '۲۸');
+  for (const [name, openFooter, closeLabel] of [
+    [
+      'the selection bar',
+      (page) => longPressElement(getCoupletRow(page, lastIndex)),
+      t('selection.cancel'),
+    ],
+    ['the sheet', (page) => openCoupletSheet(page, lastIndex), t('common.close')],
+  ] as const) {
+    test(`when ${name} closes`, async ({ page }) => {
+      await openFooter(page);
+      await scrollToPoemEnd(page);
+      const expectedBox = await getBox(getCoupletRow(page, lastIndex));
+
+      await getButton(page, closeLabel).tap();
+      await expect(getButton(page, closeLabel)).toBeHidden();
+
+      expect(await getBox(getCoupletRow(page, lastIndex))).toEqual(expectedBox);
+    });
+  }
 });

@@ -20,9 +20,9 @@ export async function startTouch(locator: Locator, origin = { x: 0.5, y: 0.5 }) 
   const session = await locator.page().context().newCDPSession(locator.page());
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
   return {
-    async moveBy(deltaX: number, deltaY: number) {
-      for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-        const fraction = step / MOVE_STEP_COUNT;
+    async moveBy(deltaX: number, deltaY: number, stepCount = MOVE_STEP_COUNT) {
+      for (let step = 1; step <= stepCount; step += 1) {
+        const fraction = step / stepCount;
         const touchPoints = [{ x: x + deltaX * fraction, y: y + deltaY * fraction }];
         await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
       }

@@ -35,7 +35,7 @@ export async function openCoupletSheet(page: Page, coupletIndex: number) {
 
 export async function scrollToPoemEnd(page: Page) {
   const list = page.getByRole('list');
-  await list.hover();
+  await list.hover({ position: { x: 100, y: 40 } });
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await page.waitForTimeout(200);
