@@ -19,6 +19,8 @@ export interface ReaderScroll {
   scrollToCouplet(coupletIndex: number): void;
   /** Makes the couplet current, and scrolls only as far as needed to clear `coveredHeight`. */
   revealCouplet(coupletIndex: number, coveredHeight: number): void;
+  /** Scrolls past the title if no couplet clears `coveredHeight`. The position does not change. */
+  revealVerses(coveredHeight: number): void;
 }
 
 /** Connects the Reader's list to the position. Only the user's own scrolling is read back into it. */
@@ -66,5 +68,11 @@ export function useReaderScroll(
     list.scrollToTarget(target, isAnimated);
   }
 
-  return { list, scrollToCouplet, revealCouplet };
+  function revealVerses(coveredHeight: number): void {
+    const { offset, viewportHeight, getRowBounds } = list.getGeometry();
+    if (getRowBounds(0).bottom <= offset + viewportHeight - coveredHeight) return;
+    list.scrollToTarget({ index: 0, topMargin: 0 }, isAnimated);
+  }
+
+  return { list, scrollToCouplet, revealCouplet, revealVerses };
 }

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/layout/Screen';
 import { PlayerBar } from '@/components/playback/PlayerBar';
 import { useFixedSheetHeight } from '@/components/ui/FixedSheet';
+import { MAX_SHEET_FRACTION } from '@/components/ui/Sheet';
 import { useCoupletSelection } from '@/hooks/use-couplet-selection';
 import { useFinishTimer } from '@/hooks/use-finish-timer';
 import { useFollowPlayback } from '@/hooks/use-follow-playback';
@@ -34,6 +36,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   const [isFollowing, setIsFollowing] = useState(!visit.lookup);
   const isSheetOpen = useStore(openCouplet, Boolean);
   const sheetHeight = useFixedSheetHeight();
+  const windowHeight = useWindowDimensions().height;
   const { isHintVisible, dismissHint } = useReaderHint();
   const startFollowing = (): void => setIsFollowing(true);
   const stopFollowing = (): void => setIsFollowing(false);
@@ -44,7 +47,11 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   });
   const { range, clearSelection } = selection;
   const tracker = usePositionTracker(poem, visit);
-  const { list, scrollToCouplet, revealCouplet } = useReaderScroll(visit, tracker, stopFollowing);
+  const { list, scrollToCouplet, revealCouplet, revealVerses } = useReaderScroll(
+    visit,
+    tracker,
+    stopFollowing,
+  );
   const isReading = !isSheetOpen && !isAppearanceOpen && !range;
 
   useFollowPlayback(poem.id, isFollowing && isReading, scrollToCouplet);
@@ -54,6 +61,11 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   function showCouplet(nextCouplet: OpenCouplet): void {
     openCouplet.replaceState(nextCouplet);
     revealCouplet(nextCouplet.couplet.index, sheetHeight + SPACING.sm);
+  }
+
+  function openAppearance(): void {
+    setIsAppearanceOpen(true);
+    revealVerses(windowHeight * MAX_SHEET_FRACTION.clearBackdrop);
   }
 
   function followRecitation(recitedIndex: number): void {
@@ -78,11 +90,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
             onCancel={clearSelection}
           />
         ) : (
-          <ReaderHeader
-            poem={poem}
-            list={list}
-            onOpenAppearance={() => setIsAppearanceOpen(true)}
-          />
+          <ReaderHeader poem={poem} list={list} onOpenAppearance={openAppearance} />
         )
       }
       footer={

@@ -14,6 +14,9 @@ import { OPACITY, SIZE, SPACING } from '@/theme/tokens';
 import { SheetHeader } from './SheetHeader';
 import { SHEET_ANIMATION, sheetStyleSheets } from './sheet-style';
 
+/** The largest fraction of the window's height that a sheet covers. */
+export const MAX_SHEET_FRACTION = { dimBackdrop: 0.85, clearBackdrop: 0.6 };
+
 interface SheetProps {
   title: string;
   /** Keeps the upper part of the screen visible and undimmed, so that changes to it can be seen. */
@@ -57,7 +60,10 @@ export function Sheet({
       // A horizontal drag belongs to a slider in the content.
       activeOffsetY={[-SPACING.md, SPACING.md]}
       animationConfigs={SHEET_ANIMATION}
-      maxDynamicContentSize={height * (hasClearBackdrop ? 0.6 : 0.85)}
+      maxDynamicContentSize={
+        height *
+        (hasClearBackdrop ? MAX_SHEET_FRACTION.clearBackdrop : MAX_SHEET_FRACTION.dimBackdrop)
+      }
       backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={null}

@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 import { t } from '@/locales/i18n';
-import { getButton, openPoem, setOverride } from './app';
+import { getButton, goBack, openPoem, setOverride } from './app';
 import { freePoem, lockedSection } from './book';
-
-/** Longer than the double tap interval. */
-const TAP_INTERVAL_MS = 400;
 
 export function openUnlock(page: Page) {
   return getButton(page, lockedSection.title).tap();
@@ -13,9 +10,8 @@ export function openUnlock(page: Page) {
 export async function openUnlockWhilePlaying(page: Page) {
   await openPoem(page, freePoem);
   await page.getByRole('button', { name: t('playback.play'), exact: true }).tap();
-  await getButton(page, t('common.back')).tap();
-  await page.waitForTimeout(TAP_INTERVAL_MS);
-  await getButton(page, t('common.back')).tap();
+  await goBack(page);
+  await goBack(page);
   await openUnlock(page);
 }
 
