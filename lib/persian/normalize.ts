@@ -49,11 +49,11 @@ export function getSpelling(text: string): string {
 function normalizeWord(word: string): string {
   // No rule changes a word of plain letters, and highlighting normalizes every rendered word.
   if (PLAIN_WORD_PATTERN.test(word)) return word;
-  return trimNonJoiners(foldLetterVariants(normalizeCharacters(word)));
+  return trimNonJoiners(foldDigits(foldLetterVariants(normalizeCharacters(word))));
 }
 
 function normalizeCharacters(text: string): string {
-  return foldKeyboardVariants(removeIgnoredCharacters(text.normalize('NFKC')));
+  return foldKeyboardVariants(removeIgnoredCharacters(text.normalize('NFKC').toLowerCase()));
 }
 
 function removeIgnoredCharacters(text: string): string {
@@ -75,6 +75,13 @@ function foldLetterVariants(text: string): string {
     .replace(/ؤ/g, 'و')
     .replace(/ئ/g, 'ی')
     .replace(/ء/g, '');
+}
+
+/** Maps Latin and Arabic digits to Persian. A digit's value is the last hex digit of its code point. */
+function foldDigits(text: string): string {
+  return text.replace(/[0-9\u0660-\u0669]/g, (digit) =>
+    String.fromCharCode(0x06f0 + (digit.charCodeAt(0) % 16)),
+  );
 }
 
 function trimNonJoiners(word: string): string {

@@ -23,6 +23,8 @@ test.each([
   ['keeps one ZWNJ between letters', 'می\u200c\u200cرود', 'می\u200cرود'],
   ['removes a ZWNJ at a word boundary', 'گل\u200c \u200cسرو', 'گل سرو'],
   ['keeps digits', 'بیت ۱۲', 'بیت ۱۲'],
+  ['folds Latin and Arabic digits', '09 \u0660\u0669', '۰۹ ۰۹'],
+  ['folds Latin case', 'Exam', 'exam'],
 ])('normalizeText %s', (_, text, expectedText) => {
   expect(normalizeText(text)).toBe(expectedText);
 });
