@@ -2,6 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useState } from 
 import { useStore } from 'zustand';
 import type { Poem } from '@/lib/book/book-package';
 import { type Favorite, isDisplayedAs } from '@/lib/favorites/favorite';
+import { type ListedFavorite, listFavorites } from '@/lib/favorites/favorite-list';
 import {
   createFavoritesController,
   type FavoritesController,
@@ -35,6 +36,10 @@ export function FavoritesProvider({ children }: PropsWithChildren): ReactNode {
 
 export function useFavoritesController(): FavoritesController {
   return useRequiredContext(FavoritesContext, 'FavoritesContext');
+}
+
+export function useListedFavorites(): ListedFavorite[] {
+  return listFavorites(useBook(), useStore(useFavoritesController().favorites));
 }
 
 /** Returns the favorite that is displayed as `range` of `poem`. A null `range` is the whole poem. */

@@ -10,6 +10,7 @@ import {
   typeQuery,
 } from '@/__tests__/support/screen';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
+import * as textIndex from '@/lib/search/text-index';
 import { t } from '@/locales/i18n';
 
 const notedFavorite = { ...createRangeFavorite(shortPoem, 1), note: 'برای امتحان فردا' };
@@ -57,6 +58,17 @@ describe('among three favorites', () => {
 
     expect(screen.getByText(t('book.inSecondHemistich'))).toBeOnTheScreen();
     expect(isTextExposed(lockedCouplet.second)).toBe(false);
+  });
+
+  test.each([
+    ['typing a query', () => typeQuery('امتحان')],
+    ['opening a menu', () => pressButton(t('favorites.backup.menu'))],
+  ])('%s does not index the favorites again', async (_description, performAction) => {
+    const createTextIndex = jest.spyOn(textIndex, 'createTextIndex').mockClear();
+
+    await performAction();
+
+    expect(createTextIndex).not.toHaveBeenCalled();
   });
 
   test('the no-match state clears both filters', async () => {

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 import { BackupMenu } from '@/components/favorites/BackupMenu';
 import { BackupReport } from '@/components/favorites/BackupReport';
 import { FavoriteMenu } from '@/components/favorites/FavoriteMenu';
@@ -8,14 +7,13 @@ import { NoFavorites } from '@/components/favorites/NoFavorites';
 import { Screen } from '@/components/layout/Screen';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { useBook } from '@/contexts/BookContext';
-import { useFavoritesController } from '@/contexts/FavoritesContext';
+import { useListedFavorites } from '@/contexts/FavoritesContext';
 import { useBackup } from '@/hooks/use-backup';
-import { type ListedFavorite, listFavorites } from '@/lib/favorites/favorite-list';
+import type { ListedFavorite } from '@/lib/favorites/favorite-list';
 import { t } from '@/locales/i18n';
 
 export function FavoritesScreen(): ReactNode {
-  const items = listFavorites(useBook(), useStore(useFavoritesController().favorites));
+  const items = useListedFavorites();
   const [menuItem, setMenuItem] = useState<ListedFavorite | null>(null);
   const [isBackupMenuOpen, setIsBackupMenuOpen] = useState(false);
   const { outcome, exportBackup, importBackup, clearOutcome } = useBackup();

@@ -9,6 +9,7 @@ import { useSearchIndex } from '@/contexts/BookContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import {
   createFavoriteIndexer,
+  type FavoriteIndex,
   filterFavorites,
   type KindFilter,
 } from '@/lib/favorites/favorite-filter';
@@ -26,9 +27,7 @@ interface FilterableFavoritesProps {
 
 /** Mount it only while there are favorites, so that its filters end with the last one. */
 export function FilterableFavorites({ items, onOpenMenu }: FilterableFavoritesProps): ReactNode {
-  const { couplets } = useSearchIndex();
-  const [indexFavorites] = useState(() => createFavoriteIndexer(couplets));
-  const index = indexFavorites(items);
+  const index = useFavoriteIndex(items);
   const [kind, setKind] = useState<KindFilter>('all');
   const [inputText, setInputText] = useState('');
   const result = filterFavorites(index, kind, useDeferredValue(inputText));
@@ -63,6 +62,13 @@ export function FilterableFavorites({ items, onOpenMenu }: FilterableFavoritesPr
         ))}
     </>
   );
+}
+
+/** A separate hook, so that React Compiler memoizes the index independently of the query. */
+function useFavoriteIndex(items: ListedFavorite[]): FavoriteIndex {
+  const { couplets } = useSearchIndex();
+  const [indexFavorites] = useState(() => createFavoriteIndexer(couplets));
+  return indexFavorites(items);
 }
 
 function NoMatches({ onClearFilters }: { onClearFilters(): void }): ReactNode {

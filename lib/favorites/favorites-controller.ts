@@ -70,8 +70,8 @@ export function createFavoritesController({
   }
 
   function restoreFavorites(removedFavorites: Favorite[]): void {
-    const mergedFavorites = mergeFavorites(favorites.getState(), removedFavorites);
-    if (writeWithinLimit(mergedFavorites)) cancelRemovals(removedFavorites);
+    const nextFavorites = favorites.getState().concat(removedFavorites);
+    if (writeWithinLimit(nextFavorites)) cancelRemovals(removedFavorites);
     else onStorageFull();
   }
 
