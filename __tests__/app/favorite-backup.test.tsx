@@ -50,9 +50,7 @@ test('an import reports how many were added, already present and invalid', async
 
   await importText(services, createBackupText({ favorites: [...validRecords, {}, {}, {}] }));
 
-  expect(
-    screen.getByText('۱ مورد افزوده شد، ۲ مورد از پیش بود و ۳ مورد نامعتبر بود.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('افزوده شد ۱، از پیش بود ۲، نامعتبر ۳')).toBeOnTheScreen();
 });
 
 test('an import explains an added favorite that the package cannot list', async () => {

@@ -119,14 +119,14 @@ test('a selection inside a saved range says so', async () => {
 
   await selectRange(2);
 
-  expect(screen.getByText(t('selection.insideFavorite'))).toBeOnTheScreen();
+  expect(screen.getByText('درون برگزیدهٔ ۲ تا ۳')).toBeOnTheScreen();
 });
 
 test('one press extends a selection to the saved range around it', async () => {
   await openPoemWithSavedRange();
   await selectRange(2);
 
-  await pressButton('انتخاب ۲ تا ۳');
+  await pressButton(t('selection.selectFavorite'));
 
   expect(listHighlightedCouplets()).toEqual(['بیت ۲', 'بیت ۳']);
 });

@@ -5,13 +5,19 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { type BackupOutcome, MAX_FILE_MEGABYTES } from '@/lib/backup/backup-controller';
+import {
+  type BackupOutcome,
+  type ImportSummary,
+  MAX_FILE_MEGABYTES,
+} from '@/lib/backup/backup-controller';
 import { MAX_STORED_MEGABYTES } from '@/lib/store/storage-limit';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
+import { formatNumber } from '@/locales/numbers';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme/tokens';
 
 const LIMITS = { fileMegabytes: MAX_FILE_MEGABYTES, storedMegabytes: MAX_STORED_MEGABYTES };
+const COUNT_NAMES = ['addedCount', 'existingCount', 'invalidCount'] as const;
 
 interface BackupReportProps {
   outcome: BackupOutcome;
@@ -24,42 +30,69 @@ export function BackupReport({ outcome, onDismiss }: BackupReportProps): ReactNo
   const title = hasFailed
     ? t(`favorites.backup.failureTitle.${outcome.operation}`)
     : t('favorites.backup.imported');
-  const message = formatMessage(outcome);
-  useAnnouncement(joinLabels(title, message));
+  const message = hasFailed
+    ? t(`favorites.backup.failure.${outcome.failure}`, LIMITS)
+    : formatDetails(outcome.summary);
+  useAnnouncement(joinLabels(title, !hasFailed && formatCounts(outcome.summary), message));
 
   return (
     <Card style={styles.card}>
-      <View style={styles.icon}>
+      <View style={styles.titleRow}>
         <Icon
           name={hasFailed ? 'alert-circle' : 'checkmark-circle'}
-          size={22}
+          size={20}
           color={hasFailed ? 'danger' : 'success'}
         />
-      </View>
-      <View style={styles.text}>
-        <AppText variant="label" maxFontScale={COMPACT_FONT_SCALE}>
+        <AppText variant="label" isCompact style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="detail" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
-          {message}
-        </AppText>
+        <IconButton
+          icon="close"
+          size={20}
+          color="textMuted"
+          label={t('favorites.backup.dismiss')}
+          onPress={onDismiss}
+        />
       </View>
-      <IconButton
-        icon="close"
-        size={20}
-        color="textMuted"
-        label={t('favorites.backup.dismiss')}
-        onPress={onDismiss}
-      />
+      <View style={styles.body}>
+        {!hasFailed && <ImportCounts summary={outcome.summary} />}
+        {message !== '' && (
+          <AppText variant="detail" color="textMuted" maxFontScale={COMPACT_FONT_SCALE}>
+            {message}
+          </AppText>
+        )}
+      </View>
     </Card>
   );
 }
 
-function formatMessage(outcome: BackupOutcome): string {
-  if ('failure' in outcome) return t(`favorites.backup.failure.${outcome.failure}`, LIMITS);
-  const { unlistedCount, progressCount, ...counts } = outcome.summary;
+function ImportCounts({ summary }: { summary: ImportSummary }): ReactNode {
+  return (
+    <View accessible aria-label={formatCounts(summary)} style={styles.counts}>
+      {COUNT_NAMES.map((name) => (
+        <View key={name} style={styles.count}>
+          <AppText variant="title" color={summary[name] > 0 ? 'text' : 'textSubtle'} isCompact>
+            {formatNumber(summary[name])}
+          </AppText>
+          <AppText variant="caption" color="textSubtle" isCompact>
+            {t(`favorites.backup.counts.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function formatCounts(summary: ImportSummary): string {
+  return joinLabels(
+    ...COUNT_NAMES.map(
+      (name) => `${t(`favorites.backup.counts.${name}`)} ${formatNumber(summary[name])}`,
+    ),
+  );
+}
+
+function formatDetails({ unlistedCount, progressCount }: ImportSummary): string {
   const sentences = [
-    t('favorites.backup.counts', counts),
     unlistedCount > 0 && t('favorites.backup.unlisted', { total: unlistedCount }),
     progressCount > 0 && t('favorites.backup.progress', { total: progressCount }),
   ];
@@ -67,12 +100,15 @@ function formatMessage(outcome: BackupOutcome): string {
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+  titleRow: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    marginHorizontal: SPACING.lg,
-    marginTop: SPACING.md,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingStart: SPACING.lg,
   },
-  icon: { paddingTop: SPACING.md, paddingStart: SPACING.md, paddingEnd: SPACING.sm },
-  text: { flex: 1, paddingVertical: SPACING.md },
+  title: { flex: 1 },
+  body: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  counts: { flexDirection: 'row' },
+  count: { flex: 1, alignItems: 'center' },
 });

@@ -10,10 +10,11 @@ import { SPACING } from '@/theme/tokens';
 export function NotePreview({ note, query }: { note: string; query: string }): ReactNode {
   const styles = useStyles(styleSheets);
   const excerpt = getNoteExcerpt(note, query);
+  const highlights = findTextHighlights(excerpt, query);
   return (
-    <View style={styles.note}>
-      <AppText variant="detail" color="textMuted" numberOfLines={3}>
-        <Highlights text={excerpt} spans={findTextHighlights(excerpt, query)} />
+    <View style={[styles.note, highlights.length > 0 && styles.matchedNote]}>
+      <AppText variant="detail" color="textMuted" numberOfLines={3} style={styles.text}>
+        <Highlights text={excerpt} spans={highlights} />
       </AppText>
     </View>
   );
@@ -27,4 +28,8 @@ const styleSheets = createStyleSheets((colors) => ({
     borderRadius: 10,
     backgroundColor: colors.surfaceMuted,
   },
+  // A highlight is barely visible on surfaceMuted.
+  matchedNote: { backgroundColor: colors.background },
+  // A note may be in any language.
+  text: { writingDirection: 'auto' },
 }));

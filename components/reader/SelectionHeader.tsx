@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { BadgeButton } from '@/components/ui/BadgeButton';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { PillButton } from '@/components/ui/PillButton';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBackHandler } from '@/hooks/use-back-handler';
@@ -12,6 +13,7 @@ import { findEnclosingRange, listFavoriteRanges } from '@/lib/favorites/favorite
 import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
+import { SPACING } from '@/theme/tokens';
 
 interface SelectionHeaderProps {
   poem: Poem;
@@ -30,7 +32,12 @@ export function SelectionHeader({
   const title = formatRange(range);
   const favorites = useStore(useFavoritesController().favorites);
   const enclosingRange = findEnclosingRange(listFavoriteRanges(favorites, poem), range);
-  const enclosureMessage = enclosingRange && t('selection.insideFavorite');
+  const enclosureMessage =
+    enclosingRange &&
+    t('selection.insideFavorite', {
+      from: enclosingRange.fromIndex + 1,
+      to: enclosingRange.toIndex + 1,
+    });
   useBackHandler(onCancel);
   useAnnouncement(joinLabels(title, enclosureMessage));
 
@@ -41,15 +48,17 @@ export function SelectionHeader({
       leading={<IconButton icon="close" label={t('selection.cancel')} onPress={onCancel} />}
     >
       {enclosingRange && (
-        <BadgeButton
-          icon="star"
-          label={t('selection.selectFavorite', {
-            from: enclosingRange.fromIndex + 1,
-            to: enclosingRange.toIndex + 1,
-          })}
-          onPress={() => onSelectRange(enclosingRange)}
-        />
+        <View style={styles.action}>
+          <PillButton
+            label={t('selection.selectFavorite')}
+            onPress={() => onSelectRange(enclosingRange)}
+          />
+        </View>
       )}
     </Header>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingEnd: SPACING.md },
+});

@@ -63,43 +63,50 @@ test.describe('the Undo bar in Section', () => {
   });
 });
 
-test.describe('the selection bar at 320 dp', () => {
-  test.use({ viewport: { width: 320, height: 740 } });
+for (const fontScale of [1, 2]) {
+  test.describe(`the selection bar at 320 dp and font scale ${fontScale}`, () => {
+    test.use({ viewport: { width: 320, height: 1200 } });
 
-  test.beforeEach(async ({ page }) => {
-    await launchApp(page, { storedData: { favorites: [createRangeFavorite(freePoem, 0, 1)] } });
-    await openPoem(page, freePoem);
-    await longPressElement(getCoupletRow(page, 1));
-  });
+    test.beforeEach(async ({ page }) => {
+      await launchApp(page, {
+        storedData: { favorites: [createRangeFavorite(freePoem, 0, 1)] },
+        overrides: `fontScale=${fontScale}`,
+      });
+      await openPoem(page, freePoem);
+      await longPressElement(getCoupletRow(page, 0));
+    });
 
-  function getActionRow(page: Page) {
-    return getButton(page, t('selection.copy')).locator('..');
-  }
-
-  async function selectSavedRange(page: Page) {
-    await getButton(page, t('selection.selectFavorite', { from: 1, to: 2 })).tap();
-    await expect(getButton(page, t('favorites.note.title'))).toBeVisible();
-  }
-
-  test('shows every action of a saved range whole, with a 44 dp target', async ({ page }) => {
-    await selectSavedRange(page);
-
-    for (const action of await getActionRow(page).getByRole('button').all()) {
-      const { width, height } = await getBox(action);
-      const overflowWidth = await action.evaluate(
-        ({ lastElementChild: caption }) => caption.scrollWidth - caption.clientWidth,
-      );
-      await expect(action).toBeInViewport({ ratio: 0.99 });
-      expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
-      expect(overflowWidth).toBe(0);
+    function getActionRow(page: Page) {
+      return getButton(page, t('selection.copy')).locator('..');
     }
+
+    async function selectSavedRange(page: Page) {
+      await getButton(page, t('selection.selectFavorite')).tap();
+      await expect(getButton(page, t('favorites.note.title'))).toBeVisible();
+    }
+
+    test('shows the six actions of a saved range whole, with 44 dp targets', async ({ page }) => {
+      await selectSavedRange(page);
+
+      const actions = getActionRow(page).getByRole('button');
+      await expect(actions).toHaveCount(6);
+      for (const action of await actions.all()) {
+        const { width, height } = await getBox(action);
+        const overflowWidth = await action.evaluate(
+          ({ lastElementChild: caption }) => caption.scrollWidth - caption.clientWidth,
+        );
+        await expect(action).toBeInViewport({ ratio: 0.99 });
+        expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+        expect(overflowWidth).toBe(0);
+      }
+    });
+
+    test('keeps its height when its actions change', async ({ page }) => {
+      const { height: expectedHeight } = await getBox(getActionRow(page));
+
+      await selectSavedRange(page);
+
+      expect((await getBox(getActionRow(page))).height).toBe(expectedHeight);
+    });
   });
-
-  test('keeps its height when its actions change', async ({ page }) => {
-    const { height: expectedHeight } = await getBox(getActionRow(page));
-
-    await selectSavedRange(page);
-
-    expect((await getBox(getActionRow(page))).height).toBe(expectedHeight);
-  });
-});
+}

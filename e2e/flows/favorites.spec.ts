@@ -4,7 +4,7 @@ import { createRangeFavorite } from '@/__tests__/support/stored-data';
 import { getButton, getText, launchApp } from '@/e2e/support/app';
 import { freePoem } from '@/e2e/support/book';
 import { getNoteField, openFavoriteMenu, openFavorites } from '@/e2e/support/favorites';
-import { swipeElement } from '@/e2e/support/gestures';
+import { getBox, swipeElement } from '@/e2e/support/gestures';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -54,7 +54,7 @@ test('no recycled row appears swiped open', async ({ page }) => {
   await expect(getButton(page, t('favorites.undo'))).toBeVisible();
 
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 3000);
+  await page.mouse.wheel(0, 17 * (await getBox(getCard(page, 18))).height);
   await expect(getCard(page, 1)).toBeVisible();
 
   const offsets = await getCards(page).evaluateAll((cards) =>

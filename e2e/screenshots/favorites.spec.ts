@@ -1,6 +1,10 @@
 import type { Page } from '@playwright/test';
-import backupV1 from '@/__tests__/lib/backup/backup-v1.json';
-import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
+import {
+  createPoemFavorite,
+  createPosition,
+  createRangeFavorite,
+  TEST_DATE,
+} from '@/__tests__/support/stored-data';
 import { getButton, getCoupletRow, openPoem } from '@/e2e/support/app';
 import { book, freePoem, getCouplet, lockedPoem } from '@/e2e/support/book';
 import {
@@ -11,6 +15,7 @@ import {
   openFavorites,
 } from '@/e2e/support/favorites';
 import { longPressElement, startTouch, swipeElement } from '@/e2e/support/gestures';
+import { encodeBackup } from '@/lib/backup/backup-format';
 import type { Favorite } from '@/lib/favorites/favorite';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
@@ -22,7 +27,7 @@ const defaultFavorites = [
   { ...createRangeFavorite(freePoem, 4, 6), note: 'برای انشای «کار و کوشش»' },
   { ...createPoemFavorite(book.poems[1]), note: 'امتحان ادبیات؛ تا بیت ۱۰ حفظ شود' },
   createRangeFavorite(lockedPoem, 1),
-  createRangeFavorite(book.poems[0], 0),
+  { ...createRangeFavorite(book.poems[0], 0), note: 'Read this at the wedding!' },
   {
     ...createRangeFavorite(book.poems[1], 1),
     note: `${'پدربزرگ این بیت را سر سفره می‌خواند.\n'.repeat(8)}در امتحان پارسال هم آمده بود.`,
@@ -82,7 +87,15 @@ for (const [name, query] of [
   captureFavorites(`favorites-filter-${name}`, (page) => page.getByRole('searchbox').fill(query));
 }
 
-captureFavorites('favorites-imported', (page) => importBackup(page, JSON.stringify(backupV1)));
+const backupText = encodeBackup({
+  favorites: book.poems
+    .slice(0, 12)
+    .map(({ id }) => ({ poemId: id, range: null, createdAt: TEST_DATE })),
+  progress: [{ ...createPosition(freePoem, 3), isFinished: false }],
+  position: null,
+});
+
+captureFavorites('favorites-imported', (page) => importBackup(page, backupText));
 captureFavorites('favorites-import-failed', (page) => importBackup(page, '{}'), []);
 
 captureFavorites('note', openNote);
@@ -100,16 +113,32 @@ captureFavorites('note-limit-above-keyboard', async (page) => {
   await page.keyboard.type('.');
 });
 
+const largeTextOptions = { storedData: { favorites: defaultFavorites }, overrides: 'fontScale=2' };
+
+captureScene('favorites-large-text', largeTextOptions, openFavorites);
+
+captureScene('note-large-text', largeTextOptions, async (page) => {
+  await openFavorites(page);
+  await openNote(page);
+});
+
 const selectionOptions = { storedData: { favorites: [createRangeFavorite(freePoem, 0, 2)] } };
 
 async function selectInsideFavorite(page: Page) {
   await openPoem(page, freePoem);
+  await getCoupletRow(page, 0).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await longPressElement(getCoupletRow(page, 0));
 }
 
 captureScene('selection-inside-favorite', selectionOptions, selectInsideFavorite);
 
+captureScene(
+  'selection-inside-favorite-large-text',
+  { ...selectionOptions, overrides: 'fontScale=1.3' },
+  selectInsideFavorite,
+);
+
 captureScene('selection-favorite', selectionOptions, async (page) => {
   await selectInsideFavorite(page);
-  await getButton(page, t('selection.selectFavorite', { from: 1, to: 3 })).tap();
+  await getButton(page, t('selection.selectFavorite')).tap();
 });

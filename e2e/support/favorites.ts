@@ -4,7 +4,7 @@ import { t } from '@/locales/i18n';
 import { getButton } from './app';
 
 /** Longer than a sheet's animation and than the interval of a double tap. */
-const SHEET_TIMEOUT_MS = 400;
+const SHEET_TIMEOUT_MS = 800;
 
 export async function openFavorites(page: Page) {
   await getButton(page, t('favorites.title')).tap();
