@@ -1,8 +1,12 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { usePlaybackController } from '@/contexts/PlaybackContext';
-import { isPlaybackActive, type PlaybackState } from '@/lib/playback/playback-state';
-import { selectRecitedIndex } from './use-playback';
+import {
+  isPlaybackActive,
+  type PlaybackState,
+  selectRecitedIndex,
+} from '@/lib/playback/playback-state';
+import type { ReaderVisit } from '@/lib/reading/reader-visit';
 
 /** While `isFollowing`, scrolls to each recited couplet and moves on with playback to the next poem. */
 export function useFollowPlayback(
@@ -13,23 +17,32 @@ export function useFollowPlayback(
   const navigation = useNavigation();
   const playback = usePlaybackController();
   const isEnabled = useIsFocused() && isFollowing;
+  const lastRecitedIndex = useRef(findRecitedIndex(playback.getState(), poemId));
 
   const showRecitedCouplet = useEffectEvent((state: PlaybackState) => {
     const recitedIndex = findRecitedIndex(state, poemId);
+    lastRecitedIndex.current = recitedIndex;
     if (recitedIndex !== null) scrollToCouplet(recitedIndex);
   });
 
   useEffect(() => {
     if (!isEnabled) return;
-    // A paused track moves the text only when it is sought, so the poem can resume elsewhere.
-    if (isPlaybackActive(playback.getState().status)) showRecitedCouplet(playback.getState());
+    const hasMoved = (state: PlaybackState): boolean =>
+      findRecitedIndex(state, poemId) !== lastRecitedIndex.current;
+    const initialState = playback.getState();
+    // A paused track moves the text only if it has moved itself, so the poem can resume elsewhere.
+    if (isPlaybackActive(initialState.status) || hasMoved(initialState)) {
+      showRecitedCouplet(initialState);
+    }
+    // In the background, several tracks can end before the next Reader renders.
+    let followedPoemId = poemId;
     return playback.subscribe((state, previous) => {
       const { track } = state;
-      if (previous.track?.poemId === poemId && track && track.poemId !== poemId) {
-        navigation.dispatch(
-          StackActions.replace('Reader', { poemId: track.poemId, coupletIndex: 0 }),
-        );
-      } else if (findRecitedIndex(state, poemId) !== findRecitedIndex(previous, poemId)) {
+      if (previous.track?.poemId === followedPoemId && track && track.poemId !== followedPoemId) {
+        followedPoemId = track.poemId;
+        const visit: ReaderVisit = { poemId: followedPoemId, coupletIndex: 0 };
+        navigation.dispatch(CommonActions.replaceParams(visit));
+      } else if (hasMoved(state)) {
         showRecitedCouplet(state);
       }
     });

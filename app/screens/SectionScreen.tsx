@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '@/app/routes';
 import { Screen } from '@/components/layout/Screen';
+import { PlaySectionButton } from '@/components/playback/PlaySectionButton';
 import { PoemList } from '@/components/section/PoemList';
 import { Header } from '@/components/ui/Header';
 import { AccessGate } from '@/components/unlock/AccessGate';
@@ -15,7 +16,13 @@ export function SectionScreen({ route }: ScreenProps<'Section'>): ReactNode {
   const subtitle = formatSectionDetail(section, finishedCount);
   return (
     <AccessGate section={section}>
-      <Screen header={<Header title={section.title} subtitle={subtitle} />}>
+      <Screen
+        header={
+          <Header title={section.title} subtitle={subtitle}>
+            <PlaySectionButton section={section} />
+          </Header>
+        }
+      >
         <PoemList section={section} />
       </Screen>
     </AccessGate>

@@ -19,7 +19,7 @@ import { TrackControls } from './TrackControls';
 interface PlayerBarProps {
   poem: Poem;
   /** Returns the couplet at which Play starts when the track is not loaded. */
-  getStartIndex?(): number;
+  getStartIndex(): number;
   onPlay(): void;
 }
 
@@ -34,7 +34,7 @@ export function PlayerBar({ poem, getStartIndex, onPlay }: PlayerBarProps): Reac
   );
 
   function startTrack(poemTrack: AudioTrack): void {
-    playTrack(poemTrack, getCoupletStartMs(poemTrack.cues, getStartIndex?.() ?? 0));
+    playTrack(poemTrack, getCoupletStartMs(poemTrack.cues, getStartIndex()));
     onPlay();
   }
 

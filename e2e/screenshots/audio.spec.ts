@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
-import { getButton, getCoupletRow, getText, openPoem } from '@/e2e/support/app';
-import { freePoem } from '@/e2e/support/book';
-import { startTouch, swipeElement } from '@/e2e/support/gestures';
+import { createSettings } from '@/__tests__/support/stored-data';
+import {
+  getButton,
+  getCoupletRow,
+  getText,
+  goBack,
+  openPoem,
+  waitForDoubleTapInterval,
+} from '@/e2e/support/app';
+import { book, freePoem, freeSection } from '@/e2e/support/book';
+import { longPressElement, startTouch, swipeElement } from '@/e2e/support/gestures';
+import { formatPoemName } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
@@ -10,19 +19,33 @@ const AUDIO_URL = '**/audio/*';
 async function playPoem(page: Page) {
   await openPoem(page, freePoem);
   await getButton(page, t('playback.play')).tap();
+  await waitForDoubleTapInterval(page);
 }
 
-async function playToSecondCouplet(page: Page) {
+async function playToFirstCue(page: Page) {
   await playPoem(page);
-  await getCoupletRow(page, 1)
-    .and(page.getByLabel(t('playback.reciting')))
-    .waitFor();
+  await page.getByLabel(t('playback.reciting')).waitFor();
+}
+
+async function repeatRange(page: Page) {
+  await openPoem(page, freePoem);
+  await getCoupletRow(page, 1).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await longPressElement(getCoupletRow(page, 1));
+  await getCoupletRow(page, 0).tap();
+  await getButton(page, t('playback.repeat')).tap();
+}
+
+async function openAnotherPoem(page: Page) {
+  await playToFirstCue(page);
+  await goBack(page);
+  await getButton(page, formatPoemName(book.getPoem(freeSection.poemIds[1]))).tap();
 }
 
 captureScene('player-no-track', { overrides: 'book=no-tracks' }, (page) =>
   openPoem(page, freePoem),
 );
-captureScene('player-playing', {}, playToSecondCouplet);
+captureScene('player-idle', {}, (page) => openPoem(page, freePoem));
+captureScene('player-playing', {}, playToFirstCue);
 captureScene('player-offline', { overrides: 'connection=offline' }, playPoem);
 
 captureScene('player-buffering', {}, async (page) => {
@@ -38,25 +61,39 @@ captureScene('player-failed', { overrides: 'disk=full' }, async (page) => {
 });
 
 captureScene('player-paused', {}, async (page) => {
-  await playToSecondCouplet(page);
+  await playToFirstCue(page);
   await getButton(page, t('playback.pause')).tap();
 });
 
-captureScene('player-ended', {}, async (page) => {
-  await playToSecondCouplet(page);
-  const touch = await startTouch(page.getByLabel(t('playback.position')), { x: 0.92, y: 0.5 });
-  await touch.endTouch();
-  await getButton(page, t('playback.replay')).waitFor();
-});
+captureScene(
+  'player-ended',
+  { storedData: { settings: createSettings({ autoAdvance: false }) } },
+  async (page) => {
+    await playToFirstCue(page);
+    const touch = await startTouch(page.getByLabel(t('playback.position')), { x: 0.92, y: 0.5 });
+    await touch.endTouch();
+    await getButton(page, t('playback.replay')).waitFor();
+  },
+);
 
 captureScene('player-follow', {}, async (page) => {
-  await playToSecondCouplet(page);
+  await playToFirstCue(page);
   while (!(await getButton(page, t('playback.follow')).isVisible())) {
     await swipeElement(page.getByRole('list'), 0, -80);
   }
 });
 
 captureScene('player-compact', {}, async (page) => {
-  await playToSecondCouplet(page);
-  await getButton(page, t('common.back')).tap();
+  await getButton(page, freeSection.title).tap();
+  await getButton(page, t('playback.playChapter')).tap();
 });
+
+captureScene('player-waiting-for-wifi', { overrides: 'connection=cellular' }, async (page) => {
+  await openPoem(page, freePoem);
+  await getButton(page, t('downloads.action.download')).tap();
+});
+
+captureScene('player-repeat', {}, repeatRange);
+captureScene('player-repeat-large-text', { overrides: 'fontScale=2' }, repeatRange);
+captureScene('player-other-poem', {}, openAnotherPoem);
+captureScene('player-other-poem-large-text', { overrides: 'fontScale=2' }, openAnotherPoem);
