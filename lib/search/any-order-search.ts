@@ -4,7 +4,7 @@ import { findRecords, type TextIndex } from './text-index';
 
 /** Returns the items that contain every word of `query` but not the phrase, in item order. */
 export function findAnyOrderMatches<Item>(index: TextIndex<Item>, query: Query): Item[] {
-  const records = new Set(query.words).size > 1 ? findRecords(index, query.spellingGroups) : [];
+  const records = query.words.length > 1 ? findRecords(index, query.spellingGroups) : [];
   if (records.length === 0) return [];
   const patterns = createWordPatterns(query);
   return records

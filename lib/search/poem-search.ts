@@ -10,14 +10,14 @@ import { type Scored, selectBestItems } from './ranking';
 const MAX_POEM_COUNT = 5;
 const MIN_RELATIVE_SCORE = 0.5;
 
-/** About the score of a rare word that occurs once in the verses. */
-const MIN_SCORE = 0.8;
+/** What a listed poem must reach. A rare word that occurs once in the verses scores about 1. */
+const THRESHOLDS = { termRelevance: 0, coverage: 0.4, score: 0.5 };
 
-/** The share of the query's weight that a poem must match. */
-const MIN_COVERAGE = 0.5;
-
-/** One occurrence in the summary has this relevance. A passing mention in the verses has less. */
-const MIN_TOPIC_RELEVANCE = 1 / 3;
+/**
+ * Listed couplets already show a passing mention, so above them a term must be as relevant as one
+ * occurrence in the summary.
+ */
+const THRESHOLDS_WITH_COUPLETS = { termRelevance: 1 / 3, coverage: 0.5, score: 0.8 };
 
 /** The weighted frequency at which a term earns half of its weight. */
 const SATURATION_FREQUENCY = 2;
@@ -49,6 +49,7 @@ interface TermMatch {
 
 interface PoemTotal {
   relevance: number;
+  /** The share of the query's weight that the poem matches. */
   coverage: number;
 }
 
@@ -58,22 +59,21 @@ export function createPoemIndex(poems: Poem[]): PoemIndex {
   return { poemCount: poems.length, fields, text, foldedLines: indexLines(foldHomophones(text)) };
 }
 
-/**
- * Returns the poems that `query` describes, best first. Up to half of its terms may match nothing.
- * With `hasCoupletResults`, a passing mention adds no coverage, because the couplets already show it.
- */
+/** Returns the poems that `query` describes, best first. Up to half of its terms may match nothing. */
 export function findPoems(index: PoemIndex, query: Query, hasCoupletResults: boolean): Poem[] {
   const terms = createPoemTerms(query);
   const termMatches = terms
     .map((term) => matchTerm(index, term))
     .filter(({ relevanceByPoem }) => relevanceByPoem.size > 0);
   if (termMatches.length < terms.length / 2) return [];
-  const minRelevance = hasCoupletResults ? MIN_TOPIC_RELEVANCE : 0;
+  const thresholds = hasCoupletResults ? THRESHOLDS_WITH_COUPLETS : THRESHOLDS;
   const candidates: Scored<Poem>[] = [];
-  sumTermMatches(termMatches, minRelevance).forEach(({ relevance, coverage }, poem) => {
+  sumTermMatches(termMatches, thresholds.termRelevance).forEach(({ relevance, coverage }, poem) => {
     // Coverage puts a poem with every term above one that is only about some of them.
     const score = relevance * coverage ** 2;
-    if (coverage >= MIN_COVERAGE && score >= MIN_SCORE) candidates.push({ item: poem, score });
+    if (coverage >= thresholds.coverage && score >= thresholds.score) {
+      candidates.push({ item: poem, score });
+    }
   });
   return selectBestItems(candidates, MAX_POEM_COUNT, MIN_RELATIVE_SCORE);
 }

@@ -11,9 +11,12 @@ const SILENT_HEH_SUFFIXES = ['ه', 'گان', 'گی'];
 /** Function words, and the words that introduce any story. All are normalized. */
 const STOP_WORDS = new Set([
   ...SUFFIXES,
-  ...'و در اندر به از ز با بر بی تا که چه چو را این یک یکی هم هر می است بود برای درباره'.split(' '),
+  ...'در اندر به از با بر بی تا که چه چو را این یک یکی هم هر می است بود برای درباره'.split(' '),
   ...'حکایت داستان قصه شعر گفتار'.split(' '),
 ]);
+
+/** Each term costs one scan of the book, and no title or name is longer. */
+const MAX_WORD_COUNT = 16;
 
 const MIN_STEM_LENGTH = 3;
 const VARIANT_WEIGHT = 0.5;
@@ -28,13 +31,13 @@ export interface PoemTerm {
 }
 
 export function createPoemTerms({ words }: Query): PoemTerm[] {
-  return words.flatMap((word, index) => {
-    if (STOP_WORDS.has(word)) return [];
+  return words.slice(0, MAX_WORD_COUNT).flatMap((word, index) => {
+    if (!isContentWord(word)) return [];
     const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
     // The book may write two words of the query as one: «پیر زن» and «پیرزن».
     const compounds: string[] = [];
     if (previousWord !== undefined) compounds.push(previousWord + word);
-    if (nextWord !== undefined && !STOP_WORDS.has(nextWord)) compounds.push(word + nextWord);
+    if (nextWord !== undefined && isContentWord(nextWord)) compounds.push(word + nextWord);
     const mayBeIncomplete = nextWord === undefined && word.length >= MIN_PREFIX_LENGTH;
     return createTerm(word, compounds, mayBeIncomplete);
   });
@@ -56,7 +59,11 @@ export function findTermWords(words: Word[], query: Query): Word[] {
 function listTermWords({ normText }: Word): string[] {
   const parts = normText.split(ZWNJ);
   const words = parts.length > 1 ? [...parts, parts.join('')] : parts;
-  return words.filter((word) => !STOP_WORDS.has(word));
+  return words.filter(isContentWord);
+}
+
+function isContentWord(normWord: string): boolean {
+  return normWord.length > 1 && !STOP_WORDS.has(normWord);
 }
 
 function createTerm(queryWord: string, compounds: string[], mayBeIncomplete: boolean): PoemTerm {

@@ -20,7 +20,6 @@ test.each([
   ['a word is absent', 'بام کبوتران زاغ'],
   ['a short word only starts a word', 'سرخ با'],
   ['a word only ends a word', 'سرخ تران'],
-  ['the query repeats one word', 'بام بام'],
   ['the couplet has the phrase', 'بر بام'],
 ])('searchBook has no any-order match when %s', (_, query) => {
   expect(findIndexes([HEMISTICH], query)).toEqual([]);

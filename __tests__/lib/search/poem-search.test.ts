@@ -49,6 +49,7 @@ test.each([
   ['mostly words that match nothing', 'موش هواپیما اینترنت'],
   ['a word that the verses only mention', 'ریسمان'],
   ['a quoted line', 'برافراشت بی طناب آسمان'],
+  ['a homophone that also has a suffix', 'غاضیان'],
   ['the end of a word', 'روغه'],
 ])('searchBook lists no poem for %s', (_, query) => {
   expect(findPoemIds(query)).toEqual([]);
