@@ -182,6 +182,14 @@ test('a file that cannot be deleted shows a notice', async () => {
   expect(screen.getByText(t('downloads.deleteFailed', { total: 1 }))).toBeOnTheScreen();
 });
 
+test('a row shows the name of its poem', async () => {
+  await openDownloadsWithFile(freePoem);
+
+  await pressButton(freeSection.title);
+
+  expect(screen.getByText(freePoem.name, { exact: false })).toBeOnTheScreen();
+});
+
 test.each([
   ['confirmed', t('downloads.confirmDelete'), 0],
   ['cancelled', t('common.cancel'), 1],

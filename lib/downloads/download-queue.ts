@@ -144,9 +144,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
   }
 
   function findLocalUri(track: AudioTrack): string | null {
-    const download = findRecord(track);
-    if (download?.sha256 !== track.sha256 || download.localPath === null) return null;
-    return files.findUri(download.localPath);
+    const localPath = findRecord(track)?.localPath;
+    return localPath ? files.findUri(localPath) : null;
   }
 
   /**

@@ -139,3 +139,12 @@ test('no transfer runs after the teardown', () => {
   queue.enqueueDownloads([second]);
   expect(files.listRunningTransfers()).toEqual([]);
 });
+
+test('a job that settles after the teardown does not write the records', async () => {
+  const { queue, records, stopQueue } = startFakeQueue();
+  queue.enqueueDownloads([first]);
+  const expectedRecords = records.getState();
+  stopQueue();
+  await flushPromises();
+  expect(records.getState()).toBe(expectedRecords);
+});

@@ -33,6 +33,11 @@ test.each([
   ]);
 });
 
+test('reconcileDownloads drops a queued record whose sha256 changed', () => {
+  const record = createQueuedDownload({ ...track, sha256: 'a'.repeat(64) });
+  expect(reconcileDownloads(audioBook, [record], files)).toEqual([]);
+});
+
 test('reconcileDownloads drops a done record whose file is missing', () => {
   expect(reconcileDownloads(audioBook, [createDoneDownload(track)], files)).toEqual([]);
 });
