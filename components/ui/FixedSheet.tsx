@@ -34,7 +34,7 @@ export function useFixedSheetHeight(): number {
  * nothing, so it slides in from the frame in which it mounts.
  */
 export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetProps): ReactNode {
-  const { onClose } = headerProps;
+  const { title, onClose } = headerProps;
   const { surface } = useStyles(sheetStyleSheets);
   const insets = useSafeAreaInsets();
   const height = useFixedSheetHeight();
@@ -56,6 +56,7 @@ export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetP
   return (
     <Animated.View
       role="dialog"
+      aria-label={title}
       exiting={SlideOutDown}
       onAccessibilityEscape={onClose}
       style={[styles.sheet, surface, { height }, slideStyle]}

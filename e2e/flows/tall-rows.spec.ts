@@ -35,11 +35,10 @@ for (const { name, width, height, fontScale, showMeanings } of LAYOUTS) {
     });
 
     for (let index = 1; index < longestPoem.coupletIds.length; index += 1) {
-      await getCoupletRow(page, index - 1).tap({ position: { x: 3, y: 3 } });
-      // Key presses need no double-tap interval between them.
+      await getCoupletRow(page, index - 1).tap({ position: { x: 20, y: 24 } });
       await getButton(page, t('reader.nextCouplet')).press('Enter');
-      await getButton(page, t('common.back')).press('Enter');
-      await getButton(page, t('home.continueReading')).press('Enter');
+      await getButton(page, t('common.back')).tap();
+      await getButton(page, t('home.continueReading')).tap();
 
       const row = getCoupletRow(page, index);
       await expect
