@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PillButton } from '@/components/ui/PillButton';
 import { useBook } from '@/contexts/BookContext';
 import { useListeningController } from '@/contexts/PlaybackContext';
+import { listSectionTracks } from '@/lib/book/book';
 import type { Section } from '@/lib/book/book-package';
-import { listSectionTracks } from '@/lib/playback/section-tracks';
 import { t } from '@/locales/i18n';
+import { SPACING } from '@/theme/tokens';
 
 export function PlaySectionButton({ section }: { section: Section }): ReactNode {
   const book = useBook();
   const { playSection } = useListeningController();
   if (listSectionTracks(book, section).length === 0) return null;
   return (
-    <PillButton
-      icon="play"
-      label={section.order === 0 ? t('playback.playPreface') : t('playback.playChapter')}
-      onPress={() => playSection(section)}
-    />
+    <View style={styles.container}>
+      <PillButton
+        icon="play"
+        label={section.order === 0 ? t('playback.playPreface') : t('playback.playChapter')}
+        onPress={() => playSection(section)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginEnd: SPACING.sm },
+});

@@ -40,6 +40,10 @@ export function findAdjacentPoem(book: Book, poem: Poem, offset: -1 | 1): Poem |
   return book.poems[book.poems.indexOf(poem) + offset];
 }
 
+export function listSectionTracks(book: Book, section: Section): AudioTrack[] {
+  return section.poemIds.flatMap((poemId) => book.findTrack(book.getPoem(poemId).audioId) ?? []);
+}
+
 function indexById<Item extends { id: string }>(records: Item[]): Map<string, Item> {
   const recordsById = new Map<string, Item>();
   for (const record of records) recordsById.set(record.id, record);

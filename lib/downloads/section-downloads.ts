@@ -1,6 +1,6 @@
 import { isSectionAccessible } from '@/lib/access/access';
 import type { Entitlement } from '@/lib/access/entitlement';
-import type { Book } from '@/lib/book/book';
+import { type Book, listSectionTracks } from '@/lib/book/book';
 import type { AudioTrack, Section } from '@/lib/book/book-package';
 import { type Download, indexDownloads, isDownloadActive } from './download';
 
@@ -25,7 +25,7 @@ export function listSectionDownloads(
 ): SectionDownloads[] {
   const downloadsById = indexDownloads(downloads);
   return book.sections.flatMap((section) => {
-    const tracks = section.poemIds.flatMap((id) => book.findTrack(book.getPoem(id).audioId) ?? []);
+    const tracks = listSectionTracks(book, section);
     if (tracks.length === 0) return [];
     const records = tracks.flatMap((track) => downloadsById.get(track.id) ?? []);
     const isLocked = !isSectionAccessible(section, entitlement);

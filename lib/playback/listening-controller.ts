@@ -1,6 +1,6 @@
 import { isPoemAccessible } from '@/lib/access/access';
 import type { Entitlement } from '@/lib/access/entitlement';
-import type { Book } from '@/lib/book/book';
+import { type Book, listSectionTracks } from '@/lib/book/book';
 import type { AudioTrack, Section } from '@/lib/book/book-package';
 import { findPoemProgress, getResumeIndex } from '@/lib/progress/poem-progress';
 import type { ProgressController } from '@/lib/progress/progress-controller';
@@ -16,7 +16,6 @@ import {
   type PlaybackState,
   selectRecitedIndex,
 } from './playback-state';
-import { listFollowingTracks, listSectionTracks } from './section-tracks';
 
 interface ListeningDependencies {
   book: Book;
@@ -146,4 +145,10 @@ export function createListeningController(
     clearLoop,
     subscribeToPlayback: () => playback.subscribe(handlePlaybackChange),
   };
+}
+
+/** Returns the tracks after `track` in its section. */
+function listFollowingTracks(book: Book, track: AudioTrack): AudioTrack[] {
+  const tracks = listSectionTracks(book, book.getSection(book.getPoem(track.poemId).sectionId));
+  return tracks.slice(tracks.findIndex(({ id }) => id === track.id) + 1);
 }
