@@ -10,7 +10,7 @@ import { usePoemPlayback } from '@/hooks/use-playback';
 import type { AudioTrack } from '@/lib/book/book-package';
 import { isPlaybackActive } from '@/lib/playback/playback-state';
 import { t } from '@/locales/i18n';
-import { SPACING } from '@/theme/tokens';
+import { COMPACT_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { PlayButton } from './PlayButton';
 import { STATUS_NOTES } from './playback-labels';
 import { RateButton } from './RateButton';
@@ -34,7 +34,12 @@ export function TrackControls({ track, onPlay }: TrackControlsProps): ReactNode 
       {isFocused && isPlaybackActive(status) && <KeepAwake />}
       <View style={styles.header}>
         <View style={styles.notes}>
-          <AppText variant="caption" color={note?.color ?? 'textSubtle'} style={styles.note}>
+          <AppText
+            variant="caption"
+            color={note?.color ?? 'textSubtle'}
+            maxFontScale={COMPACT_FONT_SCALE}
+            style={styles.note}
+          >
             {note?.text ?? t('playback.reciter', { reciter: track.reciter })}
           </AppText>
           <DownloadNote audioId={track.id} />
@@ -63,7 +68,10 @@ function KeepAwake(): null {
 }
 
 const styles = StyleSheet.create({
+  // Overlaps the slider's empty top edge, where only the chip takes touches from it.
   header: {
+    zIndex: 1,
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -71,6 +79,7 @@ const styles = StyleSheet.create({
   },
   notes: {
     flex: 1,
+    pointerEvents: 'none',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

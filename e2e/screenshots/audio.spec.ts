@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createSettings } from '@/__tests__/support/stored-data';
+import {
+  createRangeFavorite,
+  createSettings,
+  FULL_ENTITLEMENT,
+} from '@/__tests__/support/stored-data';
 import {
   getButton,
   getCoupletRow,
@@ -27,11 +31,15 @@ async function playToFirstCue(page: Page) {
   await page.getByLabel(t('playback.reciting')).waitFor();
 }
 
-async function repeatRange(page: Page) {
+async function selectRange(page: Page) {
   await openPoem(page, freePoem);
   await getCoupletRow(page, 1).evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await longPressElement(getCoupletRow(page, 1));
   await getCoupletRow(page, 0).tap();
+}
+
+async function repeatRange(page: Page) {
+  await selectRange(page);
   await getButton(page, t('playback.repeat')).tap();
 }
 
@@ -93,6 +101,17 @@ captureScene('player-waiting-for-wifi', { overrides: 'connection=cellular' }, as
   await getButton(page, t('downloads.action.download')).tap();
 });
 
+captureScene(
+  'player-section-long-title',
+  { storedData: { entitlement: FULL_ENTITLEMENT }, overrides: 'connection=offline' },
+  (page) => getButton(page, book.sections[10].title).tap(),
+);
+
+captureScene(
+  'player-selection',
+  { storedData: { favorites: [createRangeFavorite(freePoem, 0, 1)] } },
+  selectRange,
+);
 captureScene('player-repeat', {}, repeatRange);
 captureScene('player-repeat-large-text', { overrides: 'fontScale=2' }, repeatRange);
 captureScene('player-other-poem', {}, openAnotherPoem);
