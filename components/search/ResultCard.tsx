@@ -24,7 +24,7 @@ export function ResultCard({ row, query, onOpen }: ResultCardProps): ReactNode {
     );
   }
   return (
-    <Card isFirst={row.heading !== null} isLast={row.isLast}>
+    <Card isFirst={row.isFirst} isLast={row.isLast}>
       {row.kind === 'entry' ? (
         <EntryRow entry={row.item} query={query} onOpen={onOpen} />
       ) : (

@@ -46,7 +46,6 @@ export function ResultList({
       onScroll={() => setScrolledSearchKey(searchKey)}
       data={rows}
       keyExtractor={(row) => row.item.id}
-      getItemType={(row) => (row.kind === 'poem' || row.kind === 'entry' ? row.kind : 'couplet')}
       ListHeaderComponent={
         results ? (
           <ResultSummary isEmpty={rows.length === 0} totalCount={results.totalCount} />
@@ -56,7 +55,7 @@ export function ResultList({
       }
       renderItem={({ item: row }) => (
         <>
-          {row.heading !== null && <Heading title={row.heading} />}
+          {row.isFirst && <Heading title={t('search.group', row.group)} />}
           <ResultCard row={row} query={query} onOpen={onOpen} />
         </>
       )}

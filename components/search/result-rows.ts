@@ -4,11 +4,18 @@ import type { Couplet, GlossEntry, Poem } from '@/lib/book/book-package';
 import type { SearchResults } from '@/lib/search/search';
 import { t } from '@/locales/i18n';
 
-/** A list row. The first row of a group carries the group's heading. */
+const GROUP_TITLES = {
+  poem: t('search.poems'),
+  anyOrder: t('search.anyOrderMatches'),
+  entry: t('glossary.title'),
+  fuzzy: t('search.fuzzyMatches'),
+};
+
 interface GroupRow<Kind, Item> {
   kind: Kind;
   item: Item;
-  heading: string | null;
+  group: { title: string; total: number };
+  isFirst: boolean;
   isLast: boolean;
 }
 
@@ -27,13 +34,13 @@ export function createResultRows(book: Book, results: SearchResults): ResultRow[
     coupletsBySectionId.set(sectionId, couplets);
   }
   return [
-    ...createGroup(t('search.poems'), 'poem', results.poems),
+    ...createGroup(GROUP_TITLES.poem, 'poem', results.poems),
     ...[...coupletsBySectionId].flatMap(([sectionId, couplets]) =>
       createGroup(formatSectionName(book.getSection(sectionId)), 'exact', couplets),
     ),
-    ...createGroup(t('search.anyOrderMatches'), 'anyOrder', results.anyOrderCouplets),
-    ...createGroup(t('glossary.title'), 'entry', results.glossEntries),
-    ...createGroup(t('search.fuzzyMatches'), 'fuzzy', results.fuzzyCouplets),
+    ...createGroup(GROUP_TITLES.anyOrder, 'anyOrder', results.anyOrderCouplets),
+    ...createGroup(GROUP_TITLES.entry, 'entry', results.glossEntries),
+    ...createGroup(GROUP_TITLES.fuzzy, 'fuzzy', results.fuzzyCouplets),
   ];
 }
 
@@ -42,10 +49,12 @@ function createGroup<Kind extends ResultRow['kind'], Item>(
   kind: Kind,
   items: Item[],
 ): GroupRow<Kind, Item>[] {
+  const group = { title, total: items.length };
   return items.map((item, index) => ({
     kind,
     item,
-    heading: index === 0 ? t('search.group', { title, total: items.length }) : null,
+    group,
+    isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
 }

@@ -22,7 +22,6 @@ const THRESHOLDS_WITH_COUPLETS = { termRelevance: 1 / 3, coverage: 0.5, score: 0
 /** The weighted frequency at which a term earns half of its weight. */
 const SATURATION_FREQUENCY = 2;
 
-/** A word of the verses weighs 0.5 in a poem of this length, and less in a longer one. */
 const TYPICAL_COUPLET_COUNT = 15;
 
 interface PoemField {
@@ -80,12 +79,14 @@ export function findPoems(index: PoemIndex, query: Query, hasCoupletResults: boo
 
 function listFields(poem: Poem): PoemField[] {
   const { name, title, keywords, summary, verses } = poem.termTexts;
+  // A long poem has many subjects, so it is less about each of its words.
+  const lengthFactor = 2 / (1 + poem.coupletIds.length / TYPICAL_COUPLET_COUNT);
   return [
     { poem, termText: name, weight: 3 },
     { poem, termText: title, weight: 2 },
-    { poem, termText: keywords, weight: 2 },
+    { poem, termText: keywords, weight: 1 + lengthFactor },
     { poem, termText: summary, weight: 1 },
-    { poem, termText: verses, weight: 1 / (1 + poem.coupletIds.length / TYPICAL_COUPLET_COUNT) },
+    { poem, termText: verses, weight: 0.5 * lengthFactor },
   ];
 }
 

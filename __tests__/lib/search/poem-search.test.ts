@@ -33,8 +33,8 @@ test('searchBook omits the poems that match one term when another matches all', 
   expect(findPoemIds('عدالت رشوه')).toEqual(['p105']);
 });
 
-test('searchBook lists every poem about a theme', () => {
-  expect(findPoemIds('عدالت')).toEqual(['p103', 'p104', 'p105']);
+test('searchBook lists every poem about a theme, shortest first', () => {
+  expect(findPoemIds('عدالت')).toEqual(['p105', 'p104', 'p103']);
 });
 
 test('searchBook lists at most five poems', () => {
