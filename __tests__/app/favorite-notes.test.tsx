@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { fillStorage } from '@/__tests__/support/favorites-harness';
 import { openFavoriteMenu, openFavorites } from '@/__tests__/support/favorites-screen';
@@ -58,6 +59,19 @@ test('a note survives the end of the process while its screen is open', async ()
   await pressButton(t('favorites.title'));
 
   expect(screen.getByText(NOTE)).toBeOnTheScreen();
+});
+
+test('a note added to a version 1 favorite is stored as version 2', async () => {
+  await AsyncStorage.setItem('toranj.favorites', JSON.stringify({ version: 1, data: [favorite] }));
+  await renderApp();
+  await pressButton(t('favorites.title'));
+  await openFavoriteMenu(freePoem);
+  await pressButton(t('favorites.note.add'));
+
+  await typeNote(NOTE);
+
+  const storedText = await AsyncStorage.getItem('toranj.favorites');
+  expect(JSON.parse(storedText)).toEqual({ version: 2, data: [notedFavorite] });
 });
 
 test('the counter shows the length and the limit', async () => {

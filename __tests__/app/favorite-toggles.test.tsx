@@ -6,7 +6,7 @@ import { freePoem, freeSection, shortPoem } from '@/__tests__/support/sample-con
 import {
   getButton,
   getCoupletRow,
-  listHighlightedCouplets,
+  listSelectedCouplets,
   openPoem,
   pressButton,
   queryButton,
@@ -82,7 +82,7 @@ test('selecting a saved couplet selects its saved range', async () => {
 
   await runAccessibilityAction(getCoupletRow(2), t('selection.start'));
 
-  expect(listHighlightedCouplets()).toEqual(['بیت ۲', 'بیت ۳']);
+  expect(listSelectedCouplets()).toEqual(['بیت ۲', 'بیت ۳']);
 });
 
 test('a failed write is shown to the user', async () => {
@@ -128,7 +128,7 @@ test('one press extends a selection to the saved range around it', async () => {
 
   await pressButton(t('selection.selectFavorite'));
 
-  expect(listHighlightedCouplets()).toEqual(['بیت ۲', 'بیت ۳']);
+  expect(listSelectedCouplets()).toEqual(['بیت ۲', 'بیت ۳']);
 });
 
 describe('a saved range beyond the end of its poem', () => {

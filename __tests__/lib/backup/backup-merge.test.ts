@@ -63,6 +63,18 @@ test.each([
   expect(phone.getFavorites()).toEqual([{ ...favorite, createdAt: expectedDate }]);
 });
 
+test('ranges that share only one end are different targets', async () => {
+  const phone = createPhoneWithFavorites(createRangeFavorite(freePoem, 2, 4));
+  const favorites = [createRange(2, 5), createRange(1, 4)].map((range) => ({
+    ...fileRecord,
+    range,
+  }));
+
+  await phone.importContent(createBackupText({ favorites }));
+
+  expect(phone.getFavorites()).toHaveLength(3);
+});
+
 test('equal targets within a file become one with both notes', async () => {
   const phone = createPhone();
   const favorites = ['الف', 'ب'].map((note) => ({ ...fileRecord, note }));
@@ -89,6 +101,17 @@ test('a range that exceeds its poem is transferred unclamped', async () => {
   await phone.importContent(text);
 
   expect(phone.getFavorites()).toMatchObject([{ fromIndex: 3, toIndex: 9 }]);
+});
+
+test('an import leaves the pending removal of another target unchanged', async () => {
+  const phone = createPhoneWithFavorites(favorite);
+  phone.removeFavorite(favorite.id);
+
+  await phone.importContent(
+    createBackupText({ favorites: [{ ...fileRecord, poemId: shortPoem.id }] }),
+  );
+
+  expect(phone.getRemovals()).toEqual([favorite]);
 });
 
 test('importing a target whose removal is pending cancels the removal', async () => {
