@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components/layout/Screen';
 import { MiniPlayer } from '@/components/playback/MiniPlayer';
 import { IconButton } from '@/components/ui/IconButton';
+import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useEntitlement } from '@/contexts/EntitlementContext';
 import { usePopOnBlur } from '@/hooks/use-pop-on-blur';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
@@ -64,9 +65,14 @@ export function Unlock({ section, poem, onContinue }: UnlockProps): ReactNode {
             <Benefits />
           </View>
         )}
+        <SnackbarSpacer />
       </ScrollView>
     </Screen>
   );
+}
+
+function SnackbarSpacer(): ReactNode {
+  return <View style={{ height: useBottomInset() }} />;
 }
 
 const styleSheets = createStyleSheets((colors) => ({
