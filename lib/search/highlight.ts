@@ -7,7 +7,7 @@ import {
   type Word,
 } from '@/lib/persian/normalize';
 import { joinHemistichs } from '@/lib/reading/text-segments';
-import { createWordPatterns } from './any-order-search';
+import { createWordPattern } from './any-order-search';
 import { findSimilarWords } from './fuzzy-search';
 import { findTermWords } from './poem-terms';
 import { parseQuery, type Query } from './query';
@@ -17,7 +17,8 @@ export type MatchKind = 'exact' | 'anyOrder' | 'fuzzy' | 'poem';
 
 const WORD_FINDERS: Record<MatchKind, (words: Word[], query: Query) => Word[]> = {
   exact: (words, query) => findMatchedWords(words, [query.phrasePattern]),
-  anyOrder: (words, query) => findMatchedWords(words, createWordPatterns(query)),
+  anyOrder: (words, query) =>
+    findMatchedWords(words, query.normText.split(' ').map(createWordPattern)),
   fuzzy: findSimilarWords,
   poem: findTermWords,
 };

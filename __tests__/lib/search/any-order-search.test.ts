@@ -20,6 +20,7 @@ test.each([
   ['a word is absent', 'بام کبوتران زاغ'],
   ['a short word only starts a word', 'سرخ با'],
   ['a word only ends a word', 'سرخ تران'],
+  ['a repeated word occurs once', 'بام بام'],
   ['the couplet has the phrase', 'بر بام'],
 ])('searchBook has no any-order match when %s', (_, query) => {
   expect(findIndexes([HEMISTICH], query)).toEqual([]);
