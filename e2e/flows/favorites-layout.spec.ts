@@ -34,33 +34,42 @@ test.describe('the Undo bar in Section', () => {
     }).toPass({ timeout: 15_000 });
   });
 
-  test('does not pass the second tap of a double tap to the star under it', async ({ page }) => {
-    const { x, y, width, height } = await getBox(getFilledStar(page, poems[2]));
-    const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
-    const session = await page.context().newCDPSession(page);
-    // The events carry their own times, so a slow machine does not separate the two taps.
-    async function tapAt(timestamp: number) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: 'touchStart',
-        touchPoints,
-        timestamp,
-      });
-      await session.send('Input.dispatchTouchEvent', {
-        type: 'touchEnd',
-        touchPoints: [],
-        timestamp,
-      });
-    }
-    const startSeconds = Date.now() / 1000;
+  for (const [intervalMs, expectedStarCount] of [
+    [150, 1],
+    [500, 0],
+  ]) {
+    const expectedEffect = expectedStarCount === 1 ? 'is ignored' : 'presses the star under it';
+    test(`a tap ${intervalMs} ms after Undo, at the same point, ${expectedEffect}`, async ({
+      page,
+    }) => {
+      const { x, y, width, height } = await getBox(getFilledStar(page, poems[2]));
+      const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+      const session = await page.context().newCDPSession(page);
+      // The events carry their own times, so a slow machine does not separate the two taps.
+      async function tapAt(timestamp: number) {
+        await session.send('Input.dispatchTouchEvent', {
+          type: 'touchStart',
+          touchPoints,
+          timestamp,
+        });
+        await session.send('Input.dispatchTouchEvent', {
+          type: 'touchEnd',
+          touchPoints: [],
+          timestamp,
+        });
+      }
+      const startSeconds = Date.now() / 1000;
 
-    await tapAt(startSeconds);
-    await expect(getFilledStar(page, poems[0])).toBeVisible();
-    await tapAt(startSeconds + 0.15);
+      await tapAt(startSeconds);
+      await expect(getFilledStar(page, poems[0])).toBeVisible();
+      await tapAt(startSeconds + intervalMs / 1000);
 
-    await page.reload();
-    await getButton(page, freeSection.title).tap();
-    await expect(getFilledStar(page, poems[2])).toBeVisible();
-  });
+      await page.reload();
+      await getButton(page, freeSection.title).tap();
+      await expect(getFilledStar(page, poems[0])).toBeVisible();
+      await expect(getFilledStar(page, poems[2])).toHaveCount(expectedStarCount);
+    });
+  }
 });
 
 for (const fontScale of [1, 2]) {
