@@ -2,11 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { readStoredValue, renderApp } from '@/__tests__/support/render-app';
 import { freePoem } from '@/__tests__/support/sample-content';
 import { getButton, pressButton } from '@/__tests__/support/screen';
-import { createPoemFavorite, createPosition } from '@/__tests__/support/stored-data';
+import {
+  createPoemFavorite,
+  createPosition,
+  createProgress,
+} from '@/__tests__/support/stored-data';
 import { t } from '@/locales/i18n';
 
 const position = createPosition(freePoem, 11);
-const progress = [{ ...position, isFinished: false }];
+const progress = [createProgress(freePoem, 11)];
 const favorites = [createPoemFavorite(freePoem)];
 
 beforeEach(async () => {

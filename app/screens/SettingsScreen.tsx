@@ -72,5 +72,5 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
 
 const styles = StyleSheet.create({
   fontSize: { marginTop: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  verseFont: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.sm },
+  verseFont: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -27,6 +27,7 @@ export function FontPicker({ setting }: { setting: FontSetting }): ReactNode {
       {FONT_INDEXES.map((fontIndex) => {
         const font = BOOK_FONTS[fontIndex];
         const name = t(`settings.fonts.${font.id}`);
+        const nameStyle = createBookStyle(font, NAME_SIZE);
         const isSelected = fontIndex === selectedIndex;
         return (
           <Control
@@ -36,7 +37,7 @@ export function FontPicker({ setting }: { setting: FontSetting }): ReactNode {
             onPress={() => setSelectedIndex(fontIndex)}
             style={[styles.option, hasTwoColumns && styles.wide, isSelected && styles.selected]}
           >
-            <AppText isCentered variant={createBookStyle(font, NAME_SIZE)}>
+            <AppText isCentered variant={nameStyle} style={{ marginTop: -nameStyle.paddingTop }}>
               {name}
             </AppText>
           </Control>

@@ -13,9 +13,10 @@ export function VersePreview(): ReactNode {
   const [couplet] = useBook().couplets;
   const [fontIndex] = useSetting('verseFont');
   const nominalSize = useBookFonts().quote.fontSize / BOOK_FONTS[fontIndex].scale;
-  const maxLineHeight = createBookStyle(NASTALIQ_FONT, nominalSize).lineHeight * useFontScale();
+  const { lineHeight, paddingTop } = createBookStyle(NASTALIQ_FONT, nominalSize);
+  const minHeight = 2 * (paddingTop + lineHeight) * useFontScale();
   return (
-    <View style={[styles.preview, { minHeight: 2 * maxLineHeight }]}>
+    <View style={[styles.preview, { minHeight }]}>
       {couplet && <CoupletQuote couplet={couplet} />}
     </View>
   );

@@ -45,6 +45,7 @@ const styleSheets = createStyleSheets((colors) => ({
     flexGrow: 1,
     justifyContent: 'center',
     padding: SPACING.lg,
+    paddingTop: SPACING.xs,
     borderBottomStartRadius: RADIUS.sheet,
     borderBottomEndRadius: RADIUS.sheet,
     backgroundColor: colors.cover,

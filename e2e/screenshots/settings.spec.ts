@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
-import { createPosition } from '@/__tests__/support/stored-data';
+import { createProgress } from '@/__tests__/support/stored-data';
 import { getButton } from '@/e2e/support/app';
 import { freePoem } from '@/e2e/support/book';
 import { openAppearanceSheet, openSettings } from '@/e2e/support/settings';
 import { t } from '@/locales/i18n';
 import { captureScene } from './scene';
 
-const storedData = { progress: [{ ...createPosition(freePoem, 3), isFinished: false }] };
+const storedData = { progress: [createProgress(freePoem, 3)] };
 
 async function openLastRows(page: Page) {
   await openSettings(page);
@@ -14,6 +14,8 @@ async function openLastRows(page: Page) {
 }
 
 captureScene('settings', {}, openSettings);
+captureScene('settings-large-text', { overrides: 'fontScale=2' }, openLastRows);
+captureScene('appearance-large-text', { overrides: 'fontScale=2' }, openAppearanceSheet);
 
 captureScene('settings-meaning-font', {}, async (page) => {
   await openSettings(page);

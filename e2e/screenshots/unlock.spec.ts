@@ -8,6 +8,7 @@ import { captureScene } from './scene';
 const storedData = { favorites: [createPoemFavorite(lockedPoem)] };
 
 captureScene('unlock', {}, openUnlock);
+captureScene('unlock-large-text', { overrides: 'fontScale=2' }, openUnlock);
 captureScene('unlock-playing', {}, openUnlockWhilePlaying);
 captureScene('unlock-offline', { overrides: 'connection=offline' }, openUnlock);
 captureScene('unlock-price-loading', { overrides: 'billing=timeout' }, openUnlock);

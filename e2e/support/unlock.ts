@@ -9,7 +9,7 @@ export function openUnlock(page: Page) {
 
 export async function openUnlockWhilePlaying(page: Page) {
   await openPoem(page, freePoem);
-  await page.getByRole('button', { name: t('playback.play'), exact: true }).tap();
+  await getButton(page, t('playback.play')).tap();
   await goBack(page);
   await goBack(page);
   await openUnlock(page);

@@ -69,6 +69,26 @@ describe('the entitlement', () => {
     expect(entitlement.getState()).toMatchObject({ full: false, purchaseToken: null });
   });
 
+  test('is not written when a check finds no purchase and none is stored', async () => {
+    const { entitlement, controller } = createPurchaseHarness();
+
+    await controller.verifyEntitlement();
+
+    expect(entitlement.getState().verifiedAt).toBeNull();
+  });
+
+  test('is granted by a Buy during which a check reported pending', async () => {
+    const { billing, entitlement, controller } = createPurchaseHarness();
+    billing.buy = delayResponse(OWNED_RESULT, 1000);
+    billing.purchase.replaceState('pending');
+    controller.runOperation('buy');
+    await controller.verifyEntitlement();
+
+    await jest.runAllTimersAsync();
+
+    expect(entitlement.getState().full).toBe(true);
+  });
+
   test('survives a slow check that started before the purchase', async () => {
     const { billing, entitlement, controller } = createPurchaseHarness();
     billing.currentEntitlement = delayResponse({ status: 'notOwned' }, 1000);
@@ -115,16 +135,18 @@ describe('an operation', () => {
   });
 
   test.each([
-    [9, 'buy'],
-    [10, null],
-  ])('%i minutes into a Buy without a response is %s', async (minutes, expectedOperation) => {
+    ['buy', 599, 'running'],
+    ['buy', 600, 'unavailable'],
+    ['restore', 24, 'running'],
+    ['restore', 25, 'unavailable'],
+  ] as const)('%s without a response for %i s is %s', async (name, seconds, expectedStatus) => {
     const { billing, controller } = createPurchaseHarness();
     billing.outcome.replaceState('timeout');
-    controller.runOperation('buy');
+    controller.runOperation(name);
 
-    await jest.advanceTimersByTimeAsync(minutes * 60_000);
+    await jest.advanceTimersByTimeAsync(seconds * 1000);
 
-    expect(getRunningOperation(controller.getState())).toBe(expectedOperation);
+    expect(controller.getState().operation).toEqual({ name, status: expectedStatus });
   });
 
   test('keeps running when its screen closes', () => {
@@ -134,6 +156,19 @@ describe('an operation', () => {
     controller.runOperation('buy');
 
     detachView();
+
+    expect(getRunningOperation(controller.getState())).toBe('buy');
+  });
+
+  test('keeps running when an earlier Restore responds late', async () => {
+    const { billing, controller } = createPurchaseHarness();
+    billing.restore = delayResponse({ status: 'notOwned' }, 60_000);
+    billing.outcome.replaceState('timeout');
+    controller.runOperation('restore');
+    await jest.advanceTimersByTimeAsync(30_000);
+    controller.runOperation('buy');
+
+    await jest.advanceTimersByTimeAsync(30_000);
 
     expect(getRunningOperation(controller.getState())).toBe('buy');
   });
@@ -180,4 +215,14 @@ test('the late failure of an earlier price request keeps the current price', asy
   await jest.runAllTimersAsync();
 
   expect(controller.getState().price).toBe('4.99 دلار');
+});
+
+test('loadPrice applies a price that arrives after its timeout', async () => {
+  const { billing, controller } = createPurchaseHarness();
+  billing.getPrice = delayResponse('5 دلار', 60_000);
+
+  controller.loadPrice();
+  await jest.runAllTimersAsync();
+
+  expect(controller.getState().price).toBe('5 دلار');
 });

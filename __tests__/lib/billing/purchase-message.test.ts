@@ -4,7 +4,11 @@ import {
   OWNED_RESULT,
 } from '@/__tests__/support/purchase-harness';
 import { FULL_ENTITLEMENT } from '@/__tests__/support/stored-data';
-import { getResultMessage, getUnlockMessage } from '@/lib/billing/purchase-message';
+import {
+  getPaymentNotice,
+  getResultMessage,
+  getUnlockMessage,
+} from '@/lib/billing/purchase-message';
 
 jest.useFakeTimers();
 
@@ -155,3 +159,21 @@ describe('a declined payment', () => {
     expect(getResultMessage(controller.getState())).toBeNull();
   });
 });
+
+test.each([
+  ['pending', 'owned', 'approved'],
+  ['pending', 'declined', 'declined'],
+  ['pending', 'pending', null],
+  ['notOwned', 'pending', null],
+  ['notOwned', 'owned', null],
+  ['owned', 'notOwned', null],
+] as const)(
+  'getPaymentNotice from %s to %s is %s',
+  (previousOwnership, ownership, expectedMessage) => {
+    const state = createPurchaseHarness().controller.getState();
+
+    expect(
+      getPaymentNotice({ ...state, ownership }, { ...state, ownership: previousOwnership }),
+    ).toBe(expectedMessage);
+  },
+);
