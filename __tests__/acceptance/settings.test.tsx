@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '@/__tests__/support/render-app';
-import { freePoem, getCouplet } from '@/__tests__/support/sample-content';
-import { openPoem, pressButton } from '@/__tests__/support/screen';
+import { freePoem } from '@/__tests__/support/sample-content';
+import { getGlossedWord, openPoem, pressButton } from '@/__tests__/support/screen';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { BOOK_FONTS } from '@/theme/fonts';
@@ -17,7 +16,7 @@ test('11. the night theme and verse font 5 persist across a restart', async () =
   await restartApp();
   await openPoem(freePoem);
 
-  expect(screen.getByText(getCouplet(freePoem, 0).first)).toHaveStyle({
+  expect(getGlossedWord(freePoem, 0)).toHaveStyle({
     color: THEMES.night.colors.text,
     fontFamily: BOOK_FONTS[5].family,
   });

@@ -10,8 +10,14 @@ import {
   renderApp,
   setFontScale,
 } from '@/__tests__/support/render-app';
-import { book, freePoem, freeSection, getCouplet } from '@/__tests__/support/sample-content';
-import { getButton, openPoem, pressButton, pressElement } from '@/__tests__/support/screen';
+import { book, freePoem, freeSection } from '@/__tests__/support/sample-content';
+import {
+  getButton,
+  getGlossedWord,
+  openPoem,
+  pressButton,
+  pressElement,
+} from '@/__tests__/support/screen';
 import { createSettings } from '@/__tests__/support/stored-data';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -98,7 +104,7 @@ test('the sheet in the Reader changes the verse font', async () => {
   await pressButton(joinLabels(t('settings.verseFont'), t('settings.fonts.amiri')));
   await pressButton(t('common.close'));
 
-  expect(screen.getByText(getCouplet(freePoem, 0).first)).toHaveStyle({
+  expect(getGlossedWord(freePoem, 0)).toHaveStyle({
     fontFamily: 'Amiri_400Regular',
   });
 });

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 import { t } from '@/locales/i18n';
-import { getButton, goBack, openPoem, setOverride } from './app';
+import { getButton, goBack, openPoem, setOverride, waitForDoubleTapInterval } from './app';
 import { freePoem, lockedSection } from './book';
 
-export function openUnlock(page: Page) {
-  return getButton(page, lockedSection.title).tap();
+export async function openUnlock(page: Page) {
+  await getButton(page, lockedSection.title).tap();
+  await waitForDoubleTapInterval(page);
 }
 
 export async function openUnlockWhilePlaying(page: Page) {
