@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBook } from '@/contexts/BookContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
-import { formatCoupletNumber, formatPoemName } from '@/lib/book/book-labels';
+import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { createRange } from '@/lib/reading/couplet-range';
 import { getSecondOffset } from '@/lib/reading/text-segments';
@@ -40,7 +40,7 @@ export function CoupletLink({
   const matchNote = isMatchHidden && t('book.inSecondHemistich');
   const location = joinLabels(
     showsSection && book.getSection(poem.sectionId).label,
-    formatPoemName(poem),
+    poem.name,
     formatCoupletNumber(couplet.index),
   );
 

@@ -45,7 +45,7 @@ export function ResultList({
       {...(scrolledSearchKey !== searchKey && TYPING_LIST_PROPS)}
       onScroll={() => setScrolledSearchKey(searchKey)}
       data={rows}
-      keyExtractor={(row) => row.item.id}
+      // Without a keyExtractor, a keystroke updates each row in place and keeps the reading order.
       ListHeaderComponent={
         results ? (
           <ResultSummary isEmpty={rows.length === 0} totalCount={results.totalCount} />
