@@ -1,7 +1,10 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BOOK_FONTS } from '@/theme/fonts';
-import { createBookStyle, createRunStyle, type FontStyle, type RunStyle } from '@/theme/typography';
+import { createRunStyles, type RunStyles } from '@/theme/run-styles';
+import { createBookStyle, type FontStyle } from '@/theme/typography';
+import { useFontScale } from './FontScaleContext';
+import { useTheme } from './ThemeContext';
 import { useUserData } from './UserDataContext';
 import { useRequiredContext } from './use-required-context';
 
@@ -19,8 +22,8 @@ interface BookFonts {
   listHeadword: FontStyle;
   meaning: FontStyle;
   smallMeaning: FontStyle;
-  verseRun: RunStyle;
-  largeVerseRun: RunStyle;
+  verseRuns: RunStyles;
+  largeVerseRuns: RunStyles;
 }
 
 const BookFontsContext = createContext<BookFonts | null>(null);
@@ -30,6 +33,8 @@ export function BookFontsProvider({ children }: PropsWithChildren): ReactNode {
   const verseFont = useStore(settings, (state) => BOOK_FONTS[state.verseFont]);
   const meaningFont = useStore(settings, (state) => BOOK_FONTS[state.meaningFont]);
   const fontSize = useStore(settings, (state) => state.fontSize);
+  const scaledSize = fontSize * useFontScale();
+  const { colors } = useTheme();
   const bookFonts: BookFonts = {
     verse: createBookStyle(verseFont, fontSize),
     quote: createBookStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
@@ -37,8 +42,8 @@ export function BookFontsProvider({ children }: PropsWithChildren): ReactNode {
     listHeadword: createBookStyle(verseFont, fontSize * LIST_HEADWORD_SCALE),
     meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
     smallMeaning: createBookStyle(meaningFont, fontSize * SMALL_MEANING_SCALE),
-    verseRun: createRunStyle(verseFont, fontSize),
-    largeVerseRun: createRunStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
+    verseRuns: createRunStyles(verseFont, scaledSize, colors),
+    largeVerseRuns: createRunStyles(verseFont, scaledSize * FULL_WIDTH_SCALE, colors),
   };
   return <BookFontsContext value={bookFonts}>{children}</BookFontsContext>;
 }

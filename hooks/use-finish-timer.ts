@@ -11,12 +11,13 @@ const FINISH_DELAY_MS = 3000;
 export function useFinishTimer(
   list: ListScroll<Couplet>,
   coveredHeight: ReadonlyStore<number>,
+  isObscured: boolean,
   onFinish: () => void,
 ): void {
-  const isFocused = useIsFocused();
+  const isEnabled = useIsFocused() && !isObscured;
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isEnabled) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function stopTimer(): void {
@@ -35,5 +36,5 @@ export function useFinishTimer(
       for (const unsubscribe of unsubscribers) unsubscribe();
       stopTimer();
     };
-  }, [list, coveredHeight, onFinish, isFocused]);
+  }, [list, coveredHeight, onFinish, isEnabled]);
 }

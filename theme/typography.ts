@@ -9,11 +9,7 @@ export interface FontStyle {
   paddingSpaceCount: number;
 }
 
-/** The style of a part of a line that is a Text of its own. */
-export interface RunStyle {
-  font: FontStyle;
-  spaceWidth: number;
-}
+export const NO_BREAK_SPACE = '\u00a0';
 
 export const TEXT_VARIANTS = {
   caption: createInterfaceStyle('Vazirmatn_400Regular', 12),
@@ -42,15 +38,6 @@ export function createBookStyle(font: BookFont, size: number): FontStyle {
     lineHeight: Math.ceil(fontSize * font.lineHeight),
     paddingTop: Math.ceil(fontSize * top),
     paddingSpaceCount: Math.ceil(side / font.spaceWidth),
-  };
-}
-
-/** In every font, some glyphs overhang their word by a fraction of a space. */
-export function createRunStyle(font: BookFont, size: number): RunStyle {
-  const style = createBookStyle(font, size);
-  return {
-    font: { ...style, paddingSpaceCount: Math.max(1, style.paddingSpaceCount) },
-    spaceWidth: style.fontSize * font.spaceWidth,
   };
 }
 

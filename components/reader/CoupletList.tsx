@@ -19,6 +19,8 @@ import { PoemFooter } from './PoemFooter';
 import { PoemHeader } from './PoemHeader';
 
 const HIGHLIGHT_TIMEOUT_MS = 2500;
+/** Less than other lists use, because the rows under the footer are mounted too. */
+const DRAW_DISTANCE = 120;
 
 interface CoupletListProps {
   poem: Poem;
@@ -67,6 +69,7 @@ export function CoupletList({
       <List
         {...listProps}
         role="list"
+        drawDistance={DRAW_DISTANCE}
         contentContainerStyle={styles.content}
         // ScrollProgress shows the position, and the footer would cover the indicator's end.
         showsVerticalScrollIndicator={false}

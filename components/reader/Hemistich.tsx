@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, type StyleProp, View, type ViewStyle } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
+import {
+  type GestureResponderEvent,
+  type StyleProp,
+  Text,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useBookFonts } from '@/contexts/BookFontsContext';
-import { useFontScale } from '@/contexts/FontScaleContext';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { WordRef } from '@/lib/book/book-package';
 import type { VerseRun } from '@/lib/reading/verse-runs';
@@ -30,40 +34,37 @@ export function Hemistich({
 }: HemistichProps): ReactNode {
   const styles = useStyles(styleSheets);
   const bookFonts = useBookFonts();
-  const { font, spaceWidth } = isLarge ? bookFonts.largeVerseRun : bookFonts.verseRun;
-  const columnGap = spaceWidth * useFontScale();
-  // The margins cancel the no-break spaces that keep overhanging glyphs inside each Text.
-  const textStyle = { flexShrink: 1, marginHorizontal: -columnGap * font.paddingSpaceCount };
+  const runStyles = isLarge ? bookFonts.largeVerseRuns : bookFonts.verseRuns;
   return (
-    <View style={[styles.row, { columnGap }, style]}>
-      {runs.map(({ start, text, wordRef }) =>
-        wordRef ? (
+    <View style={[runStyles.row, style]}>
+      {runs.map(({ start, text, wordRef }) => {
+        const paddedText = runStyles.padding + text + runStyles.padding;
+        return wordRef ? (
           <View key={start} style={styles.underline}>
-            <AppText
+            <Text
+              // The couplet is one screen reader element.
               accessible={false}
               accessibilityRole="none"
+              allowFontScaling={false}
               suppressHighlighting
-              variant={font}
-              color={wordRef === openWordRef ? 'accentText' : 'text'}
               onPress={(event) => onPress(event, wordRef)}
               onLongPress={onLongPress}
-              style={textStyle}
+              style={[runStyles.text, wordRef === openWordRef && styles.openWord]}
             >
-              {text}
-            </AppText>
+              {paddedText}
+            </Text>
           </View>
         ) : (
-          <AppText key={start} variant={font} style={textStyle}>
-            {text}
-          </AppText>
-        ),
-      )}
+          <Text key={start} allowFontScaling={false} style={runStyles.text}>
+            {paddedText}
+          </Text>
+        );
+      })}
     </View>
   );
 }
 
 const styleSheets = createStyleSheets((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   underline: {
     flexShrink: 1,
     // Above the padding of the adjacent runs, so that it receives their overlapping touches.
@@ -72,4 +73,5 @@ const styleSheets = createStyleSheets((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.accentIcon,
   },
+  openWord: { color: colors.accentText },
 }));

@@ -55,7 +55,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   const isReading = !isSheetOpen && !isAppearanceOpen && !range;
 
   useFollowPlayback(poem.id, isFollowing && isReading, scrollToCouplet);
-  useFinishTimer(list, footerHeight, tracker.finishPoem);
+  useFinishTimer(list, footerHeight, isAppearanceOpen, tracker.finishPoem);
   useSectionEntry(poem, visit);
 
   function showCouplet(nextCouplet: OpenCouplet): void {

@@ -3,7 +3,12 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { useFontScale } from '@/contexts/FontScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { COMPACT_FONT_SCALE, type ColorName } from '@/theme/tokens';
-import { type FontStyle, TEXT_VARIANTS, type TextVariant } from '@/theme/typography';
+import {
+  type FontStyle,
+  NO_BREAK_SPACE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/theme/typography';
 
 interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   /** The name of an interface style, or one of the book's styles. */
@@ -16,8 +21,8 @@ interface AppTextProps extends Omit<TextProps, 'allowFontScaling' | 'maxFontSize
 }
 
 /**
- * The one owner of fonts and text direction. Alignment follows the direction; use `alignSelf` for
- * the far side, because native RTL swaps the physical values of `textAlign`.
+ * Sets the font and direction of all text but a hemistich's runs. Alignment follows the direction;
+ * use `alignSelf` for the far side, because native RTL swaps the physical values of `textAlign`.
  */
 export function AppText({
   variant = 'body',
@@ -33,7 +38,7 @@ export function AppText({
   const scaleLimit = maxFontScale ?? (isCompact ? COMPACT_FONT_SCALE : Number.POSITIVE_INFINITY);
   const fontScale = Math.min(useFontScale(), scaleLimit);
   const fontStyle = typeof variant === 'string' ? TEXT_VARIANTS[variant] : variant;
-  const padding = '\u00a0'.repeat(fontStyle.paddingSpaceCount);
+  const padding = NO_BREAK_SPACE.repeat(fontStyle.paddingSpaceCount);
   return (
     <Text
       // Android 14 scales a large lineHeight less than its fontSize, which clips tall fonts.

@@ -1,6 +1,5 @@
 import { type ReactNode, useLayoutEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { PanResponder, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   clamp,
   SlideOutDown,
@@ -44,14 +43,14 @@ export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetP
 
   useLayoutEffect(() => translateY.set(withTiming(0, SHEET_ANIMATION)), [translateY]);
 
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(SPACING.md)
-    .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > CLOSE_DRAG_DISTANCE) onClose();
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponder: (_event, { dy }) => dy > SPACING.md,
+    onPanResponderMove: (_event, { dy }) => translateY.set(Math.max(0, dy)),
+    onPanResponderEnd: (_event, { dy }) => {
+      if (dy > CLOSE_DRAG_DISTANCE) onClose();
       else translateY.set(withTiming(0, SHEET_ANIMATION));
-    });
+    },
+  });
 
   return (
     <Animated.View
@@ -61,11 +60,9 @@ export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetP
       onAccessibilityEscape={onClose}
       style={[styles.sheet, surface, { height }, slideStyle]}
     >
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false}>
-          <SheetHeader {...headerProps} />
-        </View>
-      </GestureDetector>
+      <View {...panHandlers}>
+        <SheetHeader {...headerProps} />
+      </View>
       <ScrollView
         key={contentKey}
         persistentScrollbar
