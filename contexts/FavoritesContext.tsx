@@ -1,13 +1,13 @@
 import { createContext, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Poem } from '@/lib/book/book-package';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 import { type Favorite, isDisplayedAs } from '@/lib/favorites/favorite';
 import { type ListedFavorite, listFavorites } from '@/lib/favorites/favorite-list';
 import {
   createFavoritesController,
   type FavoritesController,
 } from '@/lib/favorites/favorites-controller';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { MAX_STORED_MEGABYTES } from '@/lib/store/storage-limit';
 import { t } from '@/locales/i18n';
 import { createRecordId } from '@/services/storage/record-id';

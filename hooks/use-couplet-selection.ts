@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type CoupletRange, createRange } from '@/lib/reading/couplet-range';
+import { type CoupletRange, createRange } from '@/lib/book/couplet-range';
 
 export interface CoupletSelection {
   range: CoupletRange | null;

@@ -2,8 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useListeningController, usePlaybackController } from '@/contexts/PlaybackContext';
 import type { AudioTrack } from '@/lib/book/book-package';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 import { IDLE_PLAYBACK, type PlaybackState } from '@/lib/playback/playback-state';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
 
 /**
  * Selects from one poem's playback state, which is idle while another poem plays.

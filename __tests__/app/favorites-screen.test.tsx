@@ -35,7 +35,7 @@ import {
   createPosition,
   createRangeFavorite,
 } from '@/__tests__/support/stored-data';
-import { createRange } from '@/lib/reading/couplet-range';
+import { createRange } from '@/lib/book/couplet-range';
 import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
 

@@ -7,7 +7,7 @@ import { useBook } from '@/contexts/BookContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
-import { createRange } from '@/lib/reading/couplet-range';
+import { createRange } from '@/lib/book/couplet-range';
 import { getSecondOffset } from '@/lib/reading/text-segments';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';

@@ -1,6 +1,6 @@
 import { formatRange } from '@/lib/book/book-labels';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 import type { PlaybackStatus } from '@/lib/playback/playback-state';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 import type { ColorName } from '@/theme/tokens';
 

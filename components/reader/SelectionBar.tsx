@@ -11,8 +11,8 @@ import { useFavorite, useFavoritesController } from '@/contexts/FavoritesContext
 import { useListeningController } from '@/contexts/PlaybackContext';
 import { useTextActions } from '@/hooks/use-text-actions';
 import type { Poem } from '@/lib/book/book-package';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 import { findTimeRange } from '@/lib/playback/cues';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
 import { SIZE, SPACING } from '@/theme/tokens';

@@ -1,8 +1,8 @@
-import type { CoupletRange } from '@/lib/reading/couplet-range';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import type { Book } from './book';
 import type { Poem, Section } from './book-package';
+import type { CoupletRange } from './couplet-range';
 
 export function formatSectionName(section: Section): string {
   return joinLabels(section.label, section.title);

@@ -1,6 +1,6 @@
 import type { Couplet, Poem } from '@/lib/book/book-package';
+import { isInRange } from '@/lib/book/couplet-range';
 import { normalizeText } from '@/lib/persian/normalize';
-import { isInRange } from '@/lib/reading/couplet-range';
 import { findMatches } from '@/lib/search/match';
 import { MIN_QUERY_LENGTH, parseQuery, type Query } from '@/lib/search/query';
 import { createTextIndex, type TextIndex } from '@/lib/search/text-index';

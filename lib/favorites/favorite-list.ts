@@ -5,7 +5,7 @@ import {
   createRange,
   getRangeLength,
   isInRange,
-} from '@/lib/reading/couplet-range';
+} from '@/lib/book/couplet-range';
 import { type Favorite, getDisplayedRange } from './favorite';
 
 /** A stored favorite as the current package displays it. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { clampCoupletIndex } from '@/lib/book/book';
 import type { Poem } from '@/lib/book/book-package';
-import type { CoupletRange } from '@/lib/reading/couplet-range';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 
 const commonFields = {
   id: z.string().min(1),

@@ -1,5 +1,5 @@
 import type { Cue } from '@/lib/book/book-package';
-import { type CoupletRange, isInRange } from '@/lib/reading/couplet-range';
+import { type CoupletRange, isInRange } from '@/lib/book/couplet-range';
 
 export interface TimeRange {
   startMs: number;

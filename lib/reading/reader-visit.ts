@@ -1,7 +1,7 @@
 import { clampCoupletIndex } from '@/lib/book/book';
 import type { Poem } from '@/lib/book/book-package';
+import type { CoupletRange } from '@/lib/book/couplet-range';
 import { getResumeIndex, type PoemProgress } from '@/lib/progress/poem-progress';
-import type { CoupletRange } from './couplet-range';
 
 /** How a poem is opened. With `poemId` alone, it opens where its progress says. */
 export interface ReaderVisit {

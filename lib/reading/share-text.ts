@@ -1,8 +1,8 @@
 import type { Book } from '@/lib/book/book';
 import { formatPoemNumber, formatSectionName } from '@/lib/book/book-labels';
 import type { Poem } from '@/lib/book/book-package';
+import { type CoupletRange, isInRange } from '@/lib/book/couplet-range';
 import { joinLabels } from '@/locales/labels';
-import { type CoupletRange, isInRange } from './couplet-range';
 
 /** One couplet per line, then the section and the poem. Without `range`, the whole poem. */
 export function formatShareText(book: Book, poem: Poem, range?: CoupletRange): string {

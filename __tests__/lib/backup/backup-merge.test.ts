@@ -12,7 +12,7 @@ import {
   createRangeFavorite,
   TEST_DATE,
 } from '@/__tests__/support/stored-data';
-import { createRange } from '@/lib/reading/couplet-range';
+import { createRange } from '@/lib/book/couplet-range';
 
 const EARLIER_DATE = '2026-01-01T00:00:00.000Z';
 const LATER_DATE = '2028-01-01T00:00:00.000Z';

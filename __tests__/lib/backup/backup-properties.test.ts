@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createPhone, createStores } from '@/__tests__/support/favorites-harness';
+import { createRange } from '@/lib/book/couplet-range';
 import { createFavorite, getTargetKey } from '@/lib/favorites/favorite';
-import { createRange } from '@/lib/reading/couplet-range';
 
 const SEPARATOR = '\n———\n';
 

@@ -1,5 +1,6 @@
 import { book, freePoem, lockedPoem, shortPoem } from '@/__tests__/support/sample-content';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
+import { createRange } from '@/lib/book/couplet-range';
 import type { Favorite } from '@/lib/favorites/favorite';
 import {
   findEnclosingRange,
@@ -7,7 +8,6 @@ import {
   listFavoriteRanges,
   listFavorites,
 } from '@/lib/favorites/favorite-list';
-import { createRange } from '@/lib/reading/couplet-range';
 
 function listRecords(favorites: Favorite[]) {
   return listFavorites(book, favorites).map(({ favorite }) => favorite);

@@ -1,9 +1,9 @@
 import { createPhoneWithFavorites } from '@/__tests__/support/favorites-harness';
 import { book, freePoem, shortPoem } from '@/__tests__/support/sample-content';
 import { createPoemFavorite, createRangeFavorite } from '@/__tests__/support/stored-data';
+import { createRange } from '@/lib/book/couplet-range';
 import { getFavoriteTarget } from '@/lib/favorites/favorite';
 import { listFavorites } from '@/lib/favorites/favorite-list';
-import { createRange } from '@/lib/reading/couplet-range';
 
 const poemFavorite = { ...createPoemFavorite(freePoem), note: 'برای انشا' };
 const rangeFavorite = createRangeFavorite(freePoem, 2, 4);

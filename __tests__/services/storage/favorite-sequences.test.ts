@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { createPhone } from '@/__tests__/support/favorites-harness';
 import { book, freePoem, shortPoem } from '@/__tests__/support/sample-content';
 import { launchStorage } from '@/__tests__/support/storage-harness';
+import { createRange } from '@/lib/book/couplet-range';
 import { getFavoriteTarget } from '@/lib/favorites/favorite';
 import { listFavorites } from '@/lib/favorites/favorite-list';
-import { createRange } from '@/lib/reading/couplet-range';
 
 const targetArbitrary = fc.constantFrom(
   { poemId: freePoem.id, range: null },
