@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { Couplet } from '@/lib/book/book-package';
 import { isLastRowVisible } from '@/lib/reading/reading-line';
 import type { ReadonlyStore } from '@/lib/store/store';
+import { useIsAppActive } from './use-is-app-active';
 import type { ListScroll } from './use-list-scroll';
 
 const FINISH_DELAY_MS = 3000;
@@ -11,10 +12,11 @@ const FINISH_DELAY_MS = 3000;
 export function useFinishTimer(
   list: ListScroll<Couplet>,
   coveredHeight: ReadonlyStore<number>,
-  isObscured: boolean,
+  isSuspended: boolean,
   onFinish: () => void,
 ): void {
-  const isEnabled = useIsFocused() && !isObscured;
+  const isFocused = useIsFocused();
+  const isEnabled = useIsAppActive() && isFocused && !isSuspended;
 
   useEffect(() => {
     if (!isEnabled) return;

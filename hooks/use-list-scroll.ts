@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefCallback, useState } from 'react';
+import { type RefCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getTargetOffset, type ListGeometry, type RowBounds } from '@/lib/scrolling/list-geometry';
 import { createScrollController, type ScrollTarget } from '@/lib/scrolling/scroll-controller';
@@ -13,12 +14,22 @@ export interface ListScroll<Item> {
   getTopIndex(): number;
   /** The list stays at `target` through layout changes, until the user scrolls. */
   scrollToTarget(target: ScrollTarget, isAnimated: boolean): void;
+  /** Makes the top row the target, at its present position, unless there is a target already. */
+  anchorTopRow(): void;
   subscribe(listener: ListListener): () => void;
 }
 
 /** Opens a `List` exactly at `initialTarget`, or at its top, whatever the height of its rows. */
 export function useListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<Item> {
   const [listScroll] = useState(() => createListScroll<Item>(initialTarget));
+  const navigation = useNavigation();
+
+  // Android detaches a covered list, which then does not keep its position through a font change.
+  useEffect(
+    () => navigation.addListener('blur', listScroll.anchorTopRow),
+    [navigation, listScroll],
+  );
+
   return listScroll;
 }
 
@@ -48,6 +59,22 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
     const maxOffset = Math.max(0, contentHeight - viewportHeight);
     const rowCount = list?.props.data?.length ?? 0;
     return { offset, maxOffset, viewportHeight, rowCount, getRowBounds };
+  }
+
+  function getTopIndex(): number {
+    return list?.getLayout(0) ? Math.max(0, list.getFirstVisibleIndex()) : 0;
+  }
+
+  function scrollToTarget(target: ScrollTarget, isAnimated: boolean): void {
+    // Android cancels an animation when it corrects the offset for newly measured rows.
+    const isNear = Math.abs(getTargetOffset(getGeometry(), target) - offset) < viewportHeight;
+    controller.scrollToTarget(target, isAnimated && isNear);
+  }
+
+  function anchorTopRow(): void {
+    if (controller.hasTarget()) return;
+    const index = getTopIndex();
+    controller.scrollToTarget({ index, topMargin: getRowBounds(index).top - offset }, false);
   }
 
   function handleChange(source: 'user' | 'app'): void {
@@ -86,8 +113,9 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
       maintainVisibleContentPosition: { disabled: false },
     },
     getGeometry,
-    getTopIndex: () => list?.getFirstVisibleIndex() ?? 0,
-    scrollToTarget: controller.scrollToTarget,
+    getTopIndex,
+    scrollToTarget,
+    anchorTopRow,
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -18,8 +18,6 @@ export function usePoemPlayback<Value>(
   );
 }
 
-export { selectRecitedIndex } from '@/lib/playback/playback-state';
-
 /** Returns the range of the current track that is being repeated. */
 export function useRepeatedRange(): CoupletRange | null {
   return useStore(useListeningController().loop, (loop) => loop?.range ?? null);

@@ -5,38 +5,20 @@ import { useProgressController } from '@/contexts/ProgressContext';
 import { useUserData } from '@/contexts/UserDataContext';
 import type { Poem } from '@/lib/book/book-package';
 import { createPositionTracker, type PositionTracker } from '@/lib/reading/position-tracker';
-import { getInitialIndex, type ReaderVisit } from '@/lib/reading/reader-visit';
+import type { ReaderVisit } from '@/lib/reading/reader-visit';
 
-export interface VisitTracker extends PositionTracker {
-  initialIndex: number;
-  finishPoem(): void;
-}
-
-/** Also saves the position when the Reader gains or loses focus, and when the app's state changes. */
-export function usePositionTracker(poem: Poem, visit: ReaderVisit): VisitTracker {
+/** Also saves a pending position when the Reader loses focus, and when the app's state changes. */
+export function usePositionTracker(poem: Poem, visit: ReaderVisit): PositionTracker {
   const { position } = useUserData();
   const progress = useProgressController();
   const isFocused = useIsFocused();
-  const [tracker] = useState((): VisitTracker => {
-    const poemId = poem.id;
-    const initialIndex = getInitialIndex(visit, poem, progress.records.getState());
-    const visitProgress = visit.lookup ? null : progress;
+  const [tracker] = useState(() => createPositionTracker({ poem, visit, position, progress }));
 
-    function saveCoupletIndex(coupletIndex: number): void {
-      position.replaceState({ poemId, coupletIndex, updatedAt: new Date().toISOString() });
-      visitProgress?.saveCoupletIndex(poemId, coupletIndex);
-    }
-
-    return {
-      ...createPositionTracker(initialIndex, saveCoupletIndex),
-      initialIndex,
-      finishPoem: () => visitProgress?.finishPoem(poemId),
-    };
-  });
+  useEffect(() => tracker.startVisit(), [tracker]);
 
   useEffect(() => {
     if (!isFocused) return;
-    tracker.savePosition();
+    tracker.resumeVisit();
     const subscription = AppState.addEventListener('change', tracker.flushPosition);
     return () => {
       subscription.remove();

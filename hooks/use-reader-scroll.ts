@@ -3,15 +3,15 @@ import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useUserData } from '@/contexts/UserDataContext';
 import type { Couplet } from '@/lib/book/book-package';
+import type { PositionTracker } from '@/lib/reading/position-tracker';
 import type { ReaderVisit } from '@/lib/reading/reader-visit';
 import { findReadingIndex } from '@/lib/reading/reading-line';
 import { getRevealTarget } from '@/lib/scrolling/list-geometry';
 import { hasSameTextLayout } from '@/lib/settings/settings';
 import { type ListScroll, useListScroll } from './use-list-scroll';
-import type { VisitTracker } from './use-position-tracker';
 
 /** The fraction of the window that shows the text before a recited or looked-up couplet. */
-const CONTEXT_FRACTION = 0.2;
+const CONTEXT_FRACTION = 0.3;
 
 export interface ReaderScroll {
   list: ListScroll<Couplet>;
@@ -26,7 +26,7 @@ export interface ReaderScroll {
 /** Connects the Reader's list to the position. Only the user's own scrolling is read back into it. */
 export function useReaderScroll(
   visit: ReaderVisit,
-  tracker: VisitTracker,
+  tracker: PositionTracker,
   onUserScroll: () => void,
 ): ReaderScroll {
   const { settings } = useUserData();

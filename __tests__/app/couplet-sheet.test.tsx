@@ -132,11 +132,12 @@ describe('in the open sheet', () => {
     expect(queryParaphrase(3)).toBeOnTheScreen();
   });
 
-  test('Next announces the new couplet', async () => {
+  test('Next announces the new paraphrase', async () => {
     await pressButton(t('reader.nextCouplet'));
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-      expect.stringContaining(getCouplet(freePoem, 2).second),
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      expect.stringContaining(getCouplet(freePoem, 2).paraphrase),
+      { queue: true },
     );
   });
 

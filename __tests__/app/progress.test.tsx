@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTimers, readStoredValue, renderApp } from '@/__tests__/support/render-app';
+import {
+  advanceTimers,
+  readStoredValue,
+  renderApp,
+  setAppState,
+} from '@/__tests__/support/render-app';
 import {
   book,
   freePoem,
@@ -63,6 +68,18 @@ describe('a poem opened from Section', () => {
     expect(await readProgress(freePoem)).toMatchObject({ isFinished: false });
   });
 
+  test.each([
+    ['the app is in the background', () => setAppState('background')],
+    ['its recitation plays', () => pressButton(t('playback.play'))],
+  ])('is not finished by its end being in view while %s', async (_condition, performAction) => {
+    await scrollList(getCoupletRow(0), 30);
+
+    await performAction();
+    await advanceTimers(5000);
+
+    expect(await readProgress(freePoem)).toMatchObject({ isFinished: false });
+  });
+
   test('is finished by Next', async () => {
     await pressButton(t('reader.nextPoem'));
 
@@ -97,7 +114,7 @@ test('a visit from Search leaves the progress unchanged, even at the end of the 
 
 describe('the second row under Continue', () => {
   function renderHome(positionPoem: Poem, unfinishedPoem: Poem) {
-    const position = createPosition(positionPoem, 1);
+    const position = createPosition(positionPoem, 3);
     return renderApp({ storedData: { position, progress: [createProgress(unfinishedPoem, 3)] } });
   }
 
@@ -119,6 +136,27 @@ describe('the second row under Continue', () => {
     await renderHome(shortPoem, poem);
 
     expect(queryButton(formatUnfinishedLabel(poem))).toBeNull();
+  });
+});
+
+describe('after a lookup in the unfinished poem itself', () => {
+  beforeEach(() =>
+    renderApp({
+      storedData: {
+        position: createPosition(freePoem, 3),
+        progress: [createProgress(freePoem, 20)],
+      },
+    }),
+  );
+
+  test('the second row offers the couplet where reading stopped', () => {
+    expect(getButton(formatUnfinishedLabel(freePoem))).toHaveTextContent(/بیت ۲۱/);
+  });
+
+  test('opening Continue leaves that couplet stored', async () => {
+    await pressButton(t('home.continueReading'));
+
+    expect(await readProgress(freePoem)).toMatchObject({ coupletIndex: 20 });
   });
 });
 

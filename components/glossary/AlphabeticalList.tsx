@@ -14,29 +14,29 @@ import { LetterStrip } from './LetterStrip';
 export function AlphabeticalList(): ReactNode {
   const { glossEntries } = useBook();
   const [currentLetter, setCurrentLetter] = useState(glossEntries[0]?.letter ?? '');
-  // FlashList updates the offsets of only the next 250 rows, so a jump mounts a new list.
-  const [jump, setJump] = useState({ key: 0, rowIndex: 0 });
+  // FlashList updates the offsets of only the next 250 rows, so each request mounts a new list.
+  const [scrollRequest, setScrollRequest] = useState({ key: 0, rowIndex: 0 });
   // A fast drag skips the lists of the letters that it passes.
-  const deferredJump = useDeferredValue(jump);
+  const deferredRequest = useDeferredValue(scrollRequest);
   const rows = insertLetterHeadings(groupSenses(glossEntries));
 
-  function jumpToLetter(letter: string): void {
+  function scrollToLetter(letter: string): void {
     setCurrentLetter(letter);
-    setJump(({ key }) => ({ key: key + 1, rowIndex: rows.indexOf(letter) }));
+    setScrollRequest(({ key }) => ({ key: key + 1, rowIndex: rows.indexOf(letter) }));
   }
 
   return (
     <View style={styles.container}>
       <LetterList
-        key={deferredJump.key}
+        key={deferredRequest.key}
         rows={rows}
-        initialIndex={deferredJump.rowIndex}
+        initialIndex={deferredRequest.rowIndex}
         onLetterChange={setCurrentLetter}
       />
       <LetterStrip
         letters={rows.filter(isLetterHeading)}
         currentLetter={currentLetter}
-        onSelect={jumpToLetter}
+        onSelect={scrollToLetter}
       />
     </View>
   );

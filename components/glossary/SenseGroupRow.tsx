@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBookFonts } from '@/contexts/BookFontsContext';
 import type { SenseGroup } from '@/lib/glossary/letter-rows';
-import { findTextHighlights } from '@/lib/search/highlight';
+import { findHeadwordHighlights, findTextHighlights } from '@/lib/search/highlight';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { formatNumber } from '@/locales/numbers';
@@ -30,7 +30,10 @@ export function SenseGroupRow({ senses, query = '' }: SenseGroupRowProps): React
   return (
     <View style={styles.group}>
       <AppText variant={bookFonts.listHeadword}>
-        <Highlights text={spelling} spans={findTextHighlights(spelling, query)} />
+        <Highlights
+          text={spelling}
+          spans={findHeadwordHighlights({ ...senses[0], headword: spelling }, query)}
+        />
       </AppText>
       {senses.map(({ id, headword, meaning }, senseIndex) => {
         const text =

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useBook } from '@/contexts/BookContext';
 import { useResumePosition, useUnfinishedPosition } from '@/hooks/use-access';
 import { formatCoupletNumber, formatPoemLocation } from '@/lib/book/book-labels';
+import { isSamePosition } from '@/lib/reading/reading-position';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';
@@ -43,7 +44,9 @@ export function ContinueCard(): ReactNode {
           <Icon name="arrow-back" size={22} color="onAccent" />
         </Circle>
       </Control>
-      {unfinished && unfinished.poemId !== poemId && <UnfinishedRow position={unfinished} />}
+      {unfinished && !isSamePosition(unfinished, position) && (
+        <UnfinishedRow position={unfinished} />
+      )}
     </Card>
   );
 }

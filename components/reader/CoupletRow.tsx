@@ -7,10 +7,11 @@ import {
 } from 'react-native';
 import { useStore } from 'zustand';
 import { usePressFilter } from '@/contexts/PressContext';
-import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
+import { usePoemPlayback } from '@/hooks/use-playback';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, WordRef } from '@/lib/book/book-package';
+import { selectRecitedIndex } from '@/lib/playback/playback-state';
 import { COUPLET_MARGIN, type CoupletLayout } from '@/lib/reading/couplet-layout';
 import { splitVerseRuns } from '@/lib/reading/verse-runs';
 import type { ReadonlyStore } from '@/lib/store/store';
@@ -58,7 +59,7 @@ export const CoupletRow = memo(function CoupletRow({
 }: CoupletRowProps): ReactNode {
   const styles = useStyles(styleSheets);
   const { id, poemId, index, first, second } = couplet;
-  const acceptPress = usePressFilter(id);
+  const acceptPress = usePressFilter(`${id}:${isSelecting}`);
   const isRecited = usePoemPlayback(poemId, (state) => selectRecitedIndex(state) === index);
   const openState = useStore(openCouplet, (state) => (state?.couplet === couplet ? state : null));
   const [firstRuns, secondRuns] = splitVerseRuns(couplet);
@@ -106,6 +107,8 @@ export const CoupletRow = memo(function CoupletRow({
         aria-selected={isSelected}
         accessibilityActions={isSelecting ? SELECTING_ACTIONS : READING_ACTIONS}
         onAccessibilityAction={handleAction}
+        // Without it, VoiceOver taps the row's center, which is the number.
+        onAccessibilityTap={() => handlers.onPress(couplet, null)}
         style={styles.verse}
         {...pressProps}
       >

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { FixedSheet } from '@/components/ui/FixedSheet';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useBook } from '@/contexts/BookContext';
 import { useBookFonts } from '@/contexts/BookFontsContext';
 import { useVisibleCouplet } from '@/hooks/use-access';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletId } from '@/lib/book/book';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
@@ -39,9 +40,6 @@ export function CoupletSheet({ openCouplet, onChange, onClose }: CoupletSheetPro
   function showCouplet(coupletIndex: number): void {
     const couplet = book.getCouplet(formatCoupletId(poemId, coupletIndex));
     onChange({ couplet, wordRef: null });
-    AccessibilityInfo.announceForAccessibility(
-      joinLabels(formatCoupletNumber(coupletIndex), couplet.first, couplet.second),
-    );
   }
 
   return (
@@ -76,7 +74,8 @@ export function CoupletSheet({ openCouplet, onChange, onClose }: CoupletSheetPro
 function CoupletExplanation({ couplet, wordRef }: OpenCouplet): ReactNode {
   const styles = useStyles(styleSheets);
   const bookFonts = useBookFonts();
-  const { paraphrase } = useVisibleCouplet(couplet);
+  const { first, second, paraphrase } = useVisibleCouplet(couplet);
+  useAnnouncement(joinLabels(first, second, t('reader.paraphrase'), paraphrase));
   const words = listHardWords(useBook(), couplet, wordRef);
   return (
     <>

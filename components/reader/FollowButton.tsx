@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { selectRecitedIndex, usePoemPlayback } from '@/hooks/use-playback';
+import { usePoemPlayback } from '@/hooks/use-playback';
+import { selectRecitedIndex } from '@/lib/playback/playback-state';
 import { t } from '@/locales/i18n';
 import { FLOATING_SHADOW, RADIUS } from '@/theme/tokens';
 

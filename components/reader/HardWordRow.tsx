@@ -76,5 +76,6 @@ const styleSheets = createStyleSheets((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  meaning: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink too, Yoga would give it a basis of 0, and the link would never wrap below it.
+  meaning: { flexGrow: 1, maxWidth: '100%' },
 }));

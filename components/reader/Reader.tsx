@@ -8,11 +8,13 @@ import { MAX_SHEET_FRACTION } from '@/components/ui/Sheet';
 import { useCoupletSelection } from '@/hooks/use-couplet-selection';
 import { useFinishTimer } from '@/hooks/use-finish-timer';
 import { useFollowPlayback } from '@/hooks/use-follow-playback';
+import { usePoemPlayback } from '@/hooks/use-playback';
 import { usePositionTracker } from '@/hooks/use-position-tracker';
 import { useReaderHint } from '@/hooks/use-reader-hint';
 import { useReaderScroll } from '@/hooks/use-reader-scroll';
 import { useSectionEntry } from '@/hooks/use-section-entry';
 import type { Poem } from '@/lib/book/book-package';
+import { isPlaybackActive } from '@/lib/playback/playback-state';
 import type { ReaderVisit } from '@/lib/reading/reader-visit';
 import { createValueStore } from '@/lib/store/store';
 import { SPACING } from '@/theme/tokens';
@@ -35,6 +37,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   const [isAppearanceOpen, setIsAppearanceOpen] = useState(false);
   const [isFollowing, setIsFollowing] = useState(!visit.lookup);
   const isSheetOpen = useStore(openCouplet, Boolean);
+  const isPlaying = usePoemPlayback(poem.id, ({ status }) => isPlaybackActive(status));
   const sheetHeight = useFixedSheetHeight();
   const windowHeight = useWindowDimensions().height;
   const { isHintVisible, dismissHint } = useReaderHint();
@@ -52,10 +55,11 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
     tracker,
     stopFollowing,
   );
-  const isReading = !isSheetOpen && !isAppearanceOpen && !range;
+  const hasNoOverlay = !isSheetOpen && !isAppearanceOpen && !range;
 
-  useFollowPlayback(poem.id, isFollowing && isReading, scrollToCouplet);
-  useFinishTimer(list, footerHeight, isAppearanceOpen, tracker.finishPoem);
+  useFollowPlayback(poem.id, isFollowing && hasNoOverlay, scrollToCouplet);
+  // A recitation finishes its poem by ending.
+  useFinishTimer(list, footerHeight, isAppearanceOpen || isPlaying, tracker.finishPoem);
   useSectionEntry(poem, visit);
 
   function showCouplet(nextCouplet: OpenCouplet): void {
@@ -119,7 +123,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
         </ReaderFooter>
       }
       floating={
-        isReading && (
+        hasNoOverlay && (
           <>
             {!isFollowing && <FollowButton poemId={poem.id} onFollow={followRecitation} />}
             {isHintVisible && <ReaderHint onDismiss={dismissHint} />}

@@ -53,7 +53,11 @@ export function PoemRow({ poem, isCurrent }: { poem: Poem; isCurrent: boolean })
             <AppText color="textMuted" variant={verse} style={styles.verse}>
               {first}
             </AppText>
-            <AppText variant="caption" color={resumeIndex > 0 ? 'accentText' : 'textSubtle'}>
+            <AppText
+              variant="caption"
+              color={resumeIndex > 0 ? 'accentText' : 'textSubtle'}
+              style={styles.caption}
+            >
               {detail}
             </AppText>
           </View>
@@ -81,8 +85,9 @@ const styleSheets = createStyleSheets((colors) => ({
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     columnGap: SPACING.sm,
   },
+  caption: { paddingBottom: SPACING.xs },
   verse: { flexShrink: 1 },
 }));

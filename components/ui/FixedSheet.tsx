@@ -1,7 +1,6 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 import { PanResponder, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
-  clamp,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -14,7 +13,10 @@ import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SHEET_ANIMATION, sheetStyleSheets } from './sheet-style';
 
-const HEIGHT = { windowFraction: 0.46, min: 300, max: 460 };
+const MAX_HEIGHT = 400;
+const MAX_WINDOW_FRACTION = 0.53;
+/** The slide starts with the header in view, so the first frame already shows a response. */
+const INITIAL_OFFSET_FRACTION = 0.8;
 const CLOSE_DRAG_DISTANCE = 48;
 
 interface FixedSheetProps extends SheetHeaderProps {
@@ -25,7 +27,7 @@ interface FixedSheetProps extends SheetHeaderProps {
 
 export function useFixedSheetHeight(): number {
   const { height } = useWindowDimensions();
-  return clamp(Math.round(height * HEIGHT.windowFraction), HEIGHT.min, HEIGHT.max);
+  return Math.min(Math.round(height * MAX_WINDOW_FRACTION), MAX_HEIGHT);
 }
 
 /**
@@ -37,7 +39,7 @@ export function FixedSheet({ contentKey, children, ...headerProps }: FixedSheetP
   const { surface } = useStyles(sheetStyleSheets);
   const insets = useSafeAreaInsets();
   const height = useFixedSheetHeight();
-  const translateY = useSharedValue(height);
+  const translateY = useSharedValue(height * INITIAL_OFFSET_FRACTION);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
   useBackHandler(onClose);
 

@@ -9,6 +9,10 @@ export const readingPositionSchema = z.object({
 
 export type ReadingPosition = z.infer<typeof readingPositionSchema>;
 
+export function isSamePosition(left: ReadingPosition, right: ReadingPosition): boolean {
+  return left.poemId === right.poemId && left.coupletIndex === right.coupletIndex;
+}
+
 /** Fits a stored position to the current package. Returns null when its poem no longer exists. */
 export function reconcilePosition(
   book: Book,

@@ -15,19 +15,20 @@ export interface ScrollableList {
 }
 
 /**
- * - `free`: there is no target, and every scroll event is the user's.
+ * - `idle`: there is no target, and every scroll event is the user's.
  * - `seeking`: the list is moving to `offset`, and no scroll event is the user's.
  * - `settled`: the list is at `offset`. A scroll away from it is the user's, with or without a drag:
  *   a screen reader and a tap on the status bar send none.
  */
 type ScrollState =
-  | { status: 'free' }
+  | { status: 'idle' }
   | { status: 'seeking' | 'settled'; target: ScrollTarget; offset: number; isAnimated: boolean };
 
 export interface ScrollController {
   scrollToTarget(target: ScrollTarget, isAnimated: boolean): void;
   /** Returns to the target. Call it after each layout change and each scroll event. */
   correctOffset(): void;
+  hasTarget(): boolean;
   releaseTarget(): void;
   /** Returns the source of the scroll event that has just changed the list's offset. */
   attributeScroll(): 'user' | 'app';
@@ -35,7 +36,7 @@ export interface ScrollController {
 
 /** Holds a virtualized list at a target while estimated row heights are replaced by measured ones. */
 export function createScrollController(list: ScrollableList): ScrollController {
-  let state: ScrollState = { status: 'free' };
+  let state: ScrollState = { status: 'idle' };
 
   function scrollToTarget(target: ScrollTarget, isAnimated: boolean): void {
     const offset = list.getTargetOffset(target);
@@ -48,18 +49,18 @@ export function createScrollController(list: ScrollableList): ScrollController {
   }
 
   function correctOffset(): void {
-    if (state.status === 'free') return;
+    if (state.status === 'idle') return;
     // Repeating the command would restart a running animation.
     if (state.isAnimated && isSameOffset(state.offset, list.getTargetOffset(state.target))) return;
     scrollToTarget(state.target, state.isAnimated);
   }
 
   function releaseTarget(): void {
-    state = { status: 'free' };
+    state = { status: 'idle' };
   }
 
   function attributeScroll(): 'user' | 'app' {
-    if (state.status === 'free') return 'user';
+    if (state.status === 'idle') return 'user';
     const offset = list.getTargetOffset(state.target);
     if (isSameOffset(offset, list.getOffset())) {
       state = { ...state, status: 'settled', offset, isAnimated: false };
@@ -70,7 +71,13 @@ export function createScrollController(list: ScrollableList): ScrollController {
     return 'app';
   }
 
-  return { scrollToTarget, correctOffset, releaseTarget, attributeScroll };
+  return {
+    scrollToTarget,
+    correctOffset,
+    hasTarget: () => state.status !== 'idle',
+    releaseTarget,
+    attributeScroll,
+  };
 }
 
 function isSameOffset(left: number, right: number): boolean {

@@ -42,5 +42,8 @@ function validateData<Value>(format: RecordFormat<Value>, data: unknown): Decode
   const result = format.schema.safeParse(data);
   if (result.success) return { value: result.data, status: 'valid' };
   reportError(`validate ${format.key}`, result.error);
-  return { value: format.recoverValue?.(data) ?? format.defaultValue, status: 'invalid' };
+  return {
+    value: format.recoverValue?.(data, format.defaultValue) ?? format.defaultValue,
+    status: 'invalid',
+  };
 }

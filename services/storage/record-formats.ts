@@ -22,7 +22,7 @@ export interface RecordFormat<Value> {
   schema: z.ZodType<Value>;
   defaultValue: Value;
   /** Returns the valid part of `data` that failed `schema`. Without it, the default is used. */
-  recoverValue?(data: unknown): Value;
+  recoverValue?(data: unknown, defaultValue: Value): Value;
 }
 
 export const RECORD_FORMATS = {
@@ -62,8 +62,8 @@ function createListFormat<Item>(name: string, itemSchema: z.ZodType<Item>): Reco
   };
 }
 
-function recoverSettings(data: unknown): Settings {
-  let settings = DEFAULT_SETTINGS;
+function recoverSettings(data: unknown, defaultSettings: Settings): Settings {
+  let settings = defaultSettings;
   for (const [field, value] of Object.entries(data ?? {})) {
     settings = settingsSchema.safeParse({ ...settings, [field]: value }).data ?? settings;
   }
