@@ -16,9 +16,9 @@ export const nativeTasks: FakeDownloadTask[] = [];
 export class FakeDownloadTask {
   isSettled = false;
   isReleased = false;
+  content = Buffer.alloc(0);
   private isPausing = false;
   private request: ClientRequest | undefined;
-  private content = Buffer.alloc(0);
   private listeners = new Set<(progress: DownloadProgress) => void>();
 
   constructor() {
@@ -41,10 +41,12 @@ export class FakeDownloadTask {
   }
 
   pause() {
+    const wasPausing = this.isPausing;
     this.isPausing = true;
     this.request?.destroy();
     if (Platform.OS === 'android') return { resumeData: String(this.content.length) };
-    if (this.content.length === 0) return Promise.resolve({ resumeData: null });
+    // iOS produces resume data only once, for the call that cancels the task.
+    if (wasPausing || this.content.length === 0) return Promise.resolve({ resumeData: null });
     const resumeData = `resume-data-${nativeTasks.indexOf(this)}`;
     systemDownloads.set(resumeData, this.content);
     return Promise.resolve({ resumeData });
@@ -52,6 +54,11 @@ export class FakeDownloadTask {
 
   release() {
     this.isReleased = true;
+  }
+
+  emitProgress() {
+    const progress = { bytesWritten: this.content.length, totalBytes: -1 };
+    for (const listener of this.listeners) listener(progress);
   }
 
   private async download(url: string, file: File, initialContent: Buffer | undefined) {
@@ -85,8 +92,7 @@ export class FakeDownloadTask {
       if (this.isPausing) return;
       this.content = Buffer.concat([this.content, chunk]);
       if (Platform.OS === 'android') this.writeContent(file);
-      const progress = { bytesWritten: this.content.length, totalBytes: -1 };
-      for (const listener of this.listeners) listener(progress);
+      this.emitProgress();
     });
     await new Promise((resolve, reject) => response.on('close', resolve).on('error', reject));
     if (this.isPausing) throw new Error('Canceled');

@@ -58,8 +58,8 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
   const { replaceState, ...records } = dependencies.records;
   const { getDownloadUrl } = dependencies;
   const jobs = createJobRunner({ files, getDownloadUrl, onSettled: handleJobResult });
-  /** While `held`, the running jobs continue and no other starts. */
-  let mode: 'stopped' | 'running' | 'held' = 'stopped';
+  /** While `suspended`, the running jobs continue and no other starts. */
+  let queueStatus: 'stopped' | 'running' | 'suspended' = 'stopped';
 
   function findRecord(track: AudioTrack): Download | undefined {
     return findDownload(records.getState(), track.id);
@@ -76,11 +76,11 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
 
   function scheduleDownloads(downloads: Download[]): Download[] {
     const isAllowed = isTransferAllowed(connection.getState(), settings.getState().wifiOnly);
-    if (mode === 'stopped' || !isAllowed) return requeueRunningDownloads(downloads);
-    return mode === 'held' ? downloads : startQueuedDownloads(downloads);
+    if (queueStatus === 'stopped' || !isAllowed) return requeueRunningDownloads(downloads);
+    return queueStatus === 'suspended' ? downloads : startQueuedDownloads(downloads);
   }
 
-  /** Every state change passes through here: the records are scheduled, then the jobs follow. */
+  /** The only writer of `records`: schedules `downloads`, then starts and aborts jobs to match. */
   function commitDownloads(downloads: Download[]): void {
     const scheduled = scheduleDownloads(downloads);
     if (!hasSameRecords(records.getState(), scheduled)) replaceState(scheduled);
@@ -92,7 +92,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
   }
 
   function handleJobResult(track: AudioTrack, result: JobResult): void {
-    if (mode === 'stopped') return;
+    if (queueStatus === 'stopped') return;
     if (result === 'done') {
       commitChanges([createDoneDownload(track)]);
     } else if (result === 'aborted') {
@@ -101,7 +101,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
       commitDownloads(records.getState());
     } else if (isNetworkError(result) && !isAppActive.getState()) {
       // Android 15 blocks the network of a background app, with no connection event.
-      mode = 'held';
+      queueStatus = 'suspended';
       commitChanges([createQueuedDownload(track)]);
     } else {
       commitChanges([createFailedDownload(track, result)]);
@@ -153,7 +153,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
    * before or after the event that reports the change. Both orders continue the download.
    */
   function reconnectTransfers(): void {
-    mode = 'running';
+    queueStatus = 'running';
     jobs.setRunningTracks([]);
     commitDownloads(requeueNetworkFailures(records.getState()));
   }
@@ -162,7 +162,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
     commitDownloads(reconcileDownloads(book, records.getState(), files));
     cancelLockedDownloads();
     for (const track of listUnfinishedTracks()) jobs.measurePartialFile(track);
-    mode = 'running';
+    queueStatus = 'running';
     commitDownloads(records.getState());
     const unsubscribers = [
       settings.subscribe(() => commitDownloads(records.getState())),
@@ -173,7 +173,7 @@ export function createDownloadQueue(dependencies: DownloadQueueDependencies): Do
       }),
     ];
     return () => {
-      mode = 'stopped';
+      queueStatus = 'stopped';
       for (const unsubscribe of unsubscribers) unsubscribe();
       jobs.setRunningTracks([]);
     };

@@ -9,6 +9,13 @@ import { reportError } from '@/lib/errors/report-error';
  */
 const RELEASE_DELAY_MS = 5000;
 
+/**
+ * The native task starts asynchronously and ignores an earlier pause, so a pause within this delay
+ * is repeated at the first progress event. A later pause is never repeated, because on iOS a second
+ * pause discards the resume data of the first.
+ */
+const MAX_START_DELAY_MS = 1000;
+
 interface TaskResult {
   error: DownloadError | null;
   /** Continues the task. Only a paused task has it. */
@@ -31,20 +38,26 @@ export async function runDownloadTask(
   const task = resumeData
     ? DownloadTask.fromSavable({ url, fileUri: file.uri, isDirectory: false, resumeData }, options)
     : File.createDownloadTask(url, file, options);
+  const startDeadlineMs = Date.now() + MAX_START_DELAY_MS;
+  let wasAbortedEarly = false;
   let hasProgress = false;
 
   function pauseTask(): void {
     if (task.state === 'active') task.pause();
   }
 
+  function handleAbort(): void {
+    wasAbortedEarly = Date.now() < startDeadlineMs;
+    pauseTask();
+  }
+
   function handleProgress(receivedBytes: number): void {
-    // The native task starts asynchronously, and ignores a pause that precedes its start.
-    if (signal.aborted && !hasProgress) pauseTask();
+    if (wasAbortedEarly && !hasProgress) pauseTask();
     hasProgress = true;
     onProgress(receivedBytes);
   }
 
-  signal.addEventListener('abort', pauseTask);
+  signal.addEventListener('abort', handleAbort);
   try {
     await (resumeData ? task.resumeAsync() : task.downloadAsync());
     if (task.state !== 'paused') return { error: null };

@@ -138,6 +138,23 @@ test('on ios, a pause that returns no resume data keeps the previous data', asyn
   expect(app.listRanges()).toEqual([undefined, 'bytes=50000-']);
 });
 
+test('on ios, a task whose first progress event follows its pause keeps its bytes', async () => {
+  // A suspended app receives no progress event.
+  const emitProgress = jest.spyOn(FakeDownloadTask.prototype, 'emitProgress').mockReturnValue();
+  app.server.setFault(track.objectKey, { type: 'stall', afterBytes: 50_000 });
+  app.queue.enqueueDownloads([track]);
+  await waitUntil(() => nativeTasks[0]?.content.length === 50_000);
+  jest.advanceTimersByTime(1000);
+  emitProgress.mockRestore();
+  app.server.setFault(track.objectKey, null);
+
+  app.queue.pauseDownloads([track]);
+  nativeTasks[0].emitProgress();
+  await app.downloadTrack(track);
+
+  expect(app.listRanges()).toEqual([undefined, 'bytes=50000-']);
+});
+
 test('a task runs in a background session', async () => {
   const start = jest.spyOn(FakeDownloadTask.prototype, 'start');
   await app.downloadTrack(track);
