@@ -13,6 +13,12 @@ test('the Android player is built to pause when headphones are unplugged', () =>
   expect(builderCalls).toContain('.setHandleAudioBecomingNoisy(true)');
 });
 
+test('Android requests permanent audio focus for doNotMix, before and from API 26', () => {
+  const source = readSource('android/src/main/java/expo/modules/audio/AudioModule.kt');
+  const focusTypes = source.match(/(?<=DO_NOT_MIX\) \{\s+AudioManager\.)\w+/g);
+  expect(focusTypes).toEqual(['AUDIOFOCUS_GAIN', 'AUDIOFOCUS_GAIN']);
+});
+
 test('the iOS player calls the blocking currentDate() only for a loaded live stream', () => {
   const callLines = readSource('ios/AudioPlayer.swift').match(/.*currentDate\(\).*/g);
   expect(callLines).toEqual([expect.stringContaining('guard isLoaded, isLive, let currentDate')]);
