@@ -3,12 +3,8 @@ import { useBook } from '@/contexts/BookContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useUserData } from '@/contexts/UserDataContext';
-import {
-  type BackupOutcome,
-  createBackupController,
-  type LoadFailure,
-} from '@/lib/backup/backup-controller';
-import type { UserData } from '@/services/storage/user-data';
+import { type BackupOutcome, createBackupController } from '@/lib/backup/backup-controller';
+import { useLoadFailure } from './use-load-failure';
 
 interface BackupActions {
   /** The outcome of the latest export or import, until it is cleared. */
@@ -27,7 +23,7 @@ export function useBackup(): BackupActions {
     favoritesController: useFavoritesController(),
     progress: userData.progress,
     position: userData.position,
-    loadFailure: findLoadFailure(userData),
+    loadFailure: useLoadFailure(['favorites', 'progress', 'position']),
   });
 
   async function runCommand(command: () => Promise<BackupOutcome | null>): Promise<void> {
@@ -41,10 +37,4 @@ export function useBackup(): BackupActions {
     importBackup: () => runCommand(controller.importBackup),
     clearOutcome: () => setOutcome(null),
   };
-}
-
-function findLoadFailure({ favorites, progress, position }: UserData): LoadFailure | null {
-  const loadStatuses = [favorites, progress, position].map(({ loadStatus }) => loadStatus);
-  if (loadStatuses.includes('newer')) return 'newerStorage';
-  return loadStatuses.includes('unreadable') ? 'unreadableStorage' : null;
 }

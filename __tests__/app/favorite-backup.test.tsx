@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createBackupText, fillStorage } from '@/__tests__/support/favorites-harness';
+import { createBackupText } from '@/__tests__/support/favorites-harness';
 import { listCardNames, openFavorites } from '@/__tests__/support/favorites-screen';
 import {
   advanceTimers,
@@ -28,7 +28,7 @@ function importText({ backupFiles }: FakeServices, text: string) {
 }
 
 function getFailureMessage(failure: BackupFailure) {
-  const limits = { fileMegabytes: 5, storedMegabytes: 2 };
+  const limits = { fileMegabytes: 5, storedMegabytes: 2, noteLength: 5000 };
   return screen.getByText(t(`favorites.backup.failure.${failure}`, limits));
 }
 
@@ -71,12 +71,22 @@ test('the report stays until it is dismissed', async () => {
   expect(screen.queryByText(t('favorites.backup.imported'))).toBeNull();
 });
 
+function createNotedRecords(recordCount: number, noteLength: number) {
+  const note = 'ب'.repeat(noteLength);
+  return Array.from({ length: recordCount }, (_, index) => ({
+    ...fileRecord,
+    poemId: `p${index}`,
+    note,
+  }));
+}
+
 test.each([
   ['foreignFile', '{"bookmarks":[]}'],
   ['damagedFile', createBackupText().slice(0, -5)],
   ['newerFile', createBackupText({ version: 2 })],
   ['oversizedFile', ' '.repeat(5_000_001)],
-  ['storageFull', createBackupText({ favorites: [{ ...fillStorage([], -100)[0], range: null }] })],
+  ['noteTooLong', createBackupText({ favorites: createNotedRecords(1, 5001) })],
+  ['storageFull', createBackupText({ favorites: createNotedRecords(2000, 500) })],
 ] as const)('%s has its own message', async (failure, text) => {
   await importText(await openFavorites([]), text);
 

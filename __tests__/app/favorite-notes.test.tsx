@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { fillStorage } from '@/__tests__/support/favorites-harness';
 import { openFavoriteMenu, openFavorites } from '@/__tests__/support/favorites-screen';
-import { readStoredValue, renderApp, restartApp } from '@/__tests__/support/render-app';
+import {
+  advanceTimers,
+  readStoredValue,
+  renderApp,
+  restartApp,
+} from '@/__tests__/support/render-app';
 import { freePoem, shortPoem } from '@/__tests__/support/sample-content';
 import {
   dispatchEvent,
@@ -115,6 +120,41 @@ test('an edit that the storage limit refuses shows the limit', async () => {
   await typeNote('ب');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/سقف ۲\sمگابایت/);
+});
+
+describe.each([
+  ['newerStorage', () => Promise.resolve(JSON.stringify({ version: 99, data: [] }))],
+  ['unreadableStorage', () => Promise.reject(new Error('Database is locked'))],
+] as const)('after the load failure %s', (failure, readFavorites) => {
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const readItem = getItem.getMockImplementation();
+
+  beforeEach(async () => {
+    getItem.mockImplementation((key) =>
+      key === 'toranj.favorites' ? readFavorites() : readItem(key),
+    );
+    await renderApp();
+    await advanceTimers(1000);
+    await openPoem(freePoem);
+    await selectRange(1, 2);
+    await pressButton(t('favorites.add'));
+    await selectRange(1, 2);
+    await pressButton(t('favorites.note.title'));
+  });
+
+  afterEach(() => {
+    getItem.mockImplementation(readItem);
+  });
+
+  test('the placeholder does not say that the note is saved', () => {
+    expect(getNoteField()).toHaveProp('placeholder', 'چرا این را برگزیدید؟');
+  });
+
+  test('a typed note is reported as unsaved', async () => {
+    await typeNote(NOTE);
+
+    expect(screen.getByText(t(`favorites.note.${failure}`))).toBeOnTheScreen();
+  });
 });
 
 test('the selection bar of a saved range opens its note', async () => {

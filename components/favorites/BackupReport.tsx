@@ -10,13 +10,18 @@ import {
   type ImportSummary,
   MAX_FILE_MEGABYTES,
 } from '@/lib/backup/backup-controller';
+import { MAX_JOINED_NOTE_LENGTH } from '@/lib/favorites/note';
 import { MAX_STORED_MEGABYTES } from '@/lib/store/storage-limit';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { formatNumber } from '@/locales/numbers';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme/tokens';
 
-const LIMITS = { fileMegabytes: MAX_FILE_MEGABYTES, storedMegabytes: MAX_STORED_MEGABYTES };
+const LIMITS = {
+  fileMegabytes: MAX_FILE_MEGABYTES,
+  storedMegabytes: MAX_STORED_MEGABYTES,
+  noteLength: MAX_JOINED_NOTE_LENGTH,
+};
 const COUNT_NAMES = ['addedCount', 'existingCount', 'invalidCount'] as const;
 
 interface BackupReportProps {

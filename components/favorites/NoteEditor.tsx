@@ -8,6 +8,7 @@ import { useBottomInset } from '@/contexts/BottomInsetContext';
 import { useFavoritesController } from '@/contexts/FavoritesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLoadFailure } from '@/hooks/use-load-failure';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import { formatCoupletId } from '@/lib/book/book';
 import type { ListedFavorite } from '@/lib/favorites/favorite-list';
@@ -18,18 +19,19 @@ import { t } from '@/locales/i18n';
 import { COMPACT_FONT_SCALE, SPACING } from '@/theme/tokens';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
-/** Every edit is stored at once, so the field always shows the stored note. */
+/** Every accepted edit updates the favorites store, which supplies the field's value. */
 export function NoteEditor({ item }: { item: ListedFavorite }): ReactNode {
   const styles = useStyles(styleSheets);
   const { colors, colorScheme } = useTheme();
   const paddingBottom = useBottomInset() + SPACING.md;
   const { saveNote } = useFavoritesController();
-  const [lastResult, setLastResult] = useState<NoteResult>('saved');
+  const loadFailure = useLoadFailure(['favorites']);
+  const [lastResult, setLastResult] = useState<NoteResult>('accepted');
   const { id, poemId, note = '' } = item.favorite;
   const couplet = useBook().getCouplet(formatCoupletId(poemId, item.range?.fromIndex ?? 0));
   const limit = getNoteLimit(note);
   const errorMessage = {
-    saved: null,
+    accepted: loadFailure && t(`favorites.note.${loadFailure}`),
     tooLong: t('favorites.note.tooLong', { limit }),
     storageFull: t('favorites.storageFull', { megabytes: MAX_STORED_MEGABYTES }),
   }[lastResult];
@@ -47,7 +49,9 @@ export function NoteEditor({ item }: { item: ListedFavorite }): ReactNode {
           autoFocus
           multiline
           aria-label={t('favorites.note.field')}
-          placeholder={t('favorites.note.placeholder')}
+          placeholder={t(
+            loadFailure ? 'favorites.note.unsavedPlaceholder' : 'favorites.note.placeholder',
+          )}
           placeholderTextColor={colors.textSubtle}
           selectionColor={colors.accent}
           keyboardAppearance={colorScheme}

@@ -113,6 +113,17 @@ captureFavorites('note-limit-above-keyboard', async (page) => {
   await page.keyboard.type('.');
 });
 
+captureScene('note-unsaved', {}, async (page) => {
+  await page.evaluate(() => localStorage.setItem('toranj.favorites', '{"version":99,"data":[]}'));
+  await page.reload();
+  await openPoem(page, freePoem);
+  for (const label of [t('favorites.add'), t('favorites.note.title')]) {
+    await longPressElement(getCoupletRow(page, 0));
+    await page.getByRole('button', { name: label, exact: true }).tap();
+  }
+  await page.getByText(t('storage.newer')).filter({ visible: true }).waitFor({ state: 'hidden' });
+});
+
 const largeTextOptions = { storedData: { favorites: defaultFavorites }, overrides: 'fontScale=2' };
 
 captureScene('favorites-large-text', largeTextOptions, openFavorites);

@@ -1,11 +1,11 @@
 import type { Book } from '@/lib/book/book';
 import { reportError } from '@/lib/errors/report-error';
 import { getFavoriteTarget } from '@/lib/favorites/favorite';
-import type { FavoritesController } from '@/lib/favorites/favorites-controller';
+import type { FavoritesController, LimitFailure } from '@/lib/favorites/favorites-controller';
 import type { PoemProgress } from '@/lib/progress/poem-progress';
 import type { ReadingPosition } from '@/lib/reading/reading-position';
 import { fitsStorageLimit } from '@/lib/store/storage-limit';
-import type { ValueStore } from '@/lib/store/store';
+import type { LoadFailure, ValueStore } from '@/lib/store/store';
 import type { BackupFiles, PickedFile } from './backup-files';
 import {
   type DecodedBackup,
@@ -17,11 +17,8 @@ import { mergeProgress } from './merge-progress';
 
 export const MAX_FILE_MEGABYTES = 5;
 
-/** A store that did not load lacks the stored data, and its changes are not written. */
-export type LoadFailure = 'unreadableStorage' | 'newerStorage';
-
 export type BackupFailure =
-  FormatFailure | LoadFailure | 'oversizedFile' | 'storageFull' | 'readError' | 'shareError';
+  FormatFailure | LoadFailure | LimitFailure | 'oversizedFile' | 'readError' | 'shareError';
 
 export interface ImportSummary {
   addedCount: number;
@@ -38,7 +35,7 @@ export type BackupOutcome =
   | { operation: 'export' | 'import'; failure: BackupFailure }
   | { operation: 'import'; summary: ImportSummary };
 
-/** Each command resolves to what the user must be told, or to null. A failure changes nothing. */
+/** Each command resolves to the outcome to display, or to null. A failure changes nothing. */
 export interface BackupController {
   exportBackup(): Promise<BackupOutcome | null>;
   importBackup(): Promise<BackupOutcome | null>;
@@ -100,10 +97,11 @@ export function createBackupController({
   function mergeBackup(backup: DecodedBackup): BackupOutcome {
     const storedProgress = new Set(progress.getState());
     const mergedProgress = mergeProgress(progress.getState(), backup.progress);
-    // Both limits are checked before the first write.
+    // Every limit is checked before the first write.
     if (!fitsStorageLimit(mergedProgress)) return createImportFailure('storageFull');
-    const addedFavorites = favoritesController.importFavorites(backup.favorites);
-    if (addedFavorites === null) return createImportFailure('storageFull');
+    const result = favoritesController.importFavorites(backup.favorites);
+    if ('failure' in result) return createImportFailure(result.failure);
+    const { addedFavorites } = result;
     progress.replaceState(mergedProgress);
     position.replaceState(position.getState() ?? backup.position);
     const summary = {

@@ -8,7 +8,7 @@ import type { ReadingPosition } from '@/lib/reading/reading-position';
 
 const FORMAT_NAME = 'toranj-backup';
 const FORMAT_VERSION = 1;
-/** How every backup starts, whitespace aside. */
+/** The prefix of every backup, ignoring whitespace. */
 const SIGNATURE = `{"format":"${FORMAT_NAME}"`;
 /** More than the storage limit admits. It bounds the time that validation takes. */
 const MAX_RECORD_COUNT = 30_000;

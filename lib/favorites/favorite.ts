@@ -7,7 +7,7 @@ const commonFields = {
   id: z.string().min(1),
   poemId: z.string(),
   createdAt: z.iso.datetime(),
-  /** Has no maximum length here, because an import can join several notes. */
+  /** `FavoritesController` limits its length, so that loading never discards a note. */
   note: z.string().optional(),
 };
 

@@ -11,13 +11,18 @@ import {
   type PortableFavorite,
 } from './favorite';
 import { mergeFavorites } from './merge-favorites';
-import { countCharacters, getNoteLimit, replaceNote } from './note';
+import { countCharacters, fitsJoinedNoteLimit, getNoteLimit, replaceNote } from './note';
 
 export const UNDO_TIMEOUT_MS = 5000;
 
-export type NoteResult = 'saved' | 'tooLong' | 'storageFull';
+export type NoteResult = 'accepted' | 'tooLong' | 'storageFull';
 
-/** A command that would exceed the storage limit changes nothing. */
+/** `addedFavorites` are the records with new targets. */
+type ImportResult = { addedFavorites: Favorite[] } | { failure: LimitFailure };
+
+export type LimitFailure = 'noteTooLong' | 'storageFull';
+
+/** A command that would exceed a limit changes nothing. */
 export interface FavoritesController {
   /** Unordered. Includes the favorites of poems that the package lacks. */
   favorites: ReadonlyStore<Favorite[]>;
@@ -28,8 +33,7 @@ export interface FavoritesController {
   removeFavorite(favoriteId: string): void;
   undoRemovals(): void;
   saveNote(favoriteId: string, note: string): NoteResult;
-  /** Returns the records with new targets, or null when the storage limit refuses the import. */
-  importFavorites(importedFavorites: PortableFavorite[]): Favorite[] | null;
+  importFavorites(importedFavorites: PortableFavorite[]): ImportResult;
 }
 
 interface FavoritesDependencies {
@@ -59,7 +63,7 @@ export function createFavoritesController({
 
   function addFavorite(target: FavoriteTarget): void {
     const favorite = createFavorite(target, createId(), new Date().toISOString());
-    if (!writeWithinLimit(favorites.getState().concat(favorite))) onStorageFull();
+    if (!tryWriteFavorites(favorites.getState().concat(favorite))) onStorageFull();
   }
 
   function removeFavorites(isMatch: (favorite: Favorite) => boolean): void {
@@ -71,7 +75,7 @@ export function createFavoritesController({
 
   function restoreFavorites(removedFavorites: Favorite[]): void {
     const nextFavorites = favorites.getState().concat(removedFavorites);
-    if (writeWithinLimit(nextFavorites)) cancelRemovals(removedFavorites);
+    if (tryWriteFavorites(nextFavorites)) cancelRemovals(removedFavorites);
     else onStorageFull();
   }
 
@@ -82,20 +86,24 @@ export function createFavoritesController({
     const editedFavorites = favorites
       .getState()
       .map((other) => (other === favorite ? replaceNote(favorite, note) : other));
-    return writeWithinLimit(editedFavorites) ? 'saved' : 'storageFull';
+    return tryWriteFavorites(editedFavorites) ? 'accepted' : 'storageFull';
   }
 
-  function importFavorites(importedFavorites: PortableFavorite[]): Favorite[] | null {
+  function importFavorites(importedFavorites: PortableFavorite[]): ImportResult {
     const additions = importedFavorites.map(({ createdAt, note = '', ...target }) =>
       replaceNote(createFavorite(target, createId(), createdAt), note),
     );
     const targetKeys = new Set(additions.map(getTargetKey));
-    const restoredFavorites = getRemovals().filter((other) => targetKeys.has(getTargetKey(other)));
+    const isImported = (favorite: Favorite): boolean => targetKeys.has(getTargetKey(favorite));
+    const restoredFavorites = getRemovals().filter(isImported);
     const storedFavorites = favorites.getState();
     const mergedFavorites = mergeFavorites(storedFavorites, [...restoredFavorites, ...additions]);
-    if (!writeWithinLimit(mergedFavorites)) return null;
+    if (!mergedFavorites.filter(isImported).every(fitsJoinedNoteLimit)) {
+      return { failure: 'noteTooLong' };
+    }
+    if (!tryWriteFavorites(mergedFavorites)) return { failure: 'storageFull' };
     cancelRemovals(restoredFavorites);
-    return mergedFavorites.slice(storedFavorites.length);
+    return { addedFavorites: mergedFavorites.slice(storedFavorites.length) };
   }
 
   function getRemovals(): Favorite[] {
@@ -108,7 +116,7 @@ export function createFavoritesController({
     else removals.clearValue();
   }
 
-  function writeWithinLimit(nextFavorites: Favorite[]): boolean {
+  function tryWriteFavorites(nextFavorites: Favorite[]): boolean {
     const isWithinLimit = fitsStorageLimit(nextFavorites);
     if (isWithinLimit) favorites.replaceState(nextFavorites);
     return isWithinLimit;

@@ -1,6 +1,8 @@
 import type { Favorite } from './favorite';
 
 const MAX_NOTE_LENGTH = 500;
+/** The limit of a note after an import. A multiple of MAX_NOTE_LENGTH, so no edit exceeds it. */
+export const MAX_JOINED_NOTE_LENGTH = 10 * MAX_NOTE_LENGTH;
 
 /** The line between two notes that an import has joined. */
 const SEPARATOR_LINE = '———';
@@ -18,6 +20,10 @@ export function replaceNote(favorite: Favorite, note: string): Favorite {
 /** Counts code points, so that a surrogate pair is one character. */
 export function countCharacters(note: string): number {
   return [...note].length;
+}
+
+export function fitsJoinedNoteLimit({ note = '' }: Favorite): boolean {
+  return countCharacters(note) <= MAX_JOINED_NOTE_LENGTH;
 }
 
 /** Joined notes may exceed MAX_NOTE_LENGTH. Their limit is its next multiple, so they stay editable. */

@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+/** A store that did not load lacks the stored data, and its changes are not written. */
+export type LoadFailure = 'unreadableStorage' | 'newerStorage';
+
 /** Observable state outside React. Components read it with zustand's `useStore`. */
 export type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 

@@ -94,6 +94,31 @@ test('two notes of 500 characters are each kept once after a round trip', async 
   expect(phoneA.getFavorites()).toEqual([{ ...favorite, note: notes.join('\n———\n') }]);
 });
 
+test('notes that join to exactly 5,000 characters are imported', async () => {
+  const phone = createPhoneWithFavorites(favorite);
+  const note = '🌹'.repeat(4992);
+
+  await phone.importContent(createBackupText({ favorites: [{ ...fileRecord, note }] }));
+
+  expect([...phone.getFavorites()[0].note]).toHaveLength(5000);
+});
+
+test.each([
+  ['notes that join to 5,001 characters', freePoem.id, 4993],
+  ['a new note of 1,800,000 characters', shortPoem.id, 1_800_000],
+])('an import with %s is refused and changes nothing', async (_description, poemId, length) => {
+  const phone = createPhoneWithFavorites(favorite);
+  const expectedData = phone.getStoredData();
+  const favorites = [{ ...fileRecord, poemId, note: 'a'.repeat(length) }];
+
+  const outcome = await phone.importContent(
+    createBackupText({ favorites, progress: [progressRecord] }),
+  );
+
+  expect(outcome).toMatchObject({ failure: 'noteTooLong' });
+  expect(phone.getStoredData()).toEqual(expectedData);
+});
+
 test('a range that exceeds its poem is transferred unclamped', async () => {
   const text = await createPhoneWithFavorites(createRangeFavorite(shortPoem, 3, 9)).exportText();
   const phone = createPhone();

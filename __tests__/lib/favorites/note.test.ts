@@ -17,7 +17,7 @@ test.each([
   ['500 emoji', '🌹'.repeat(500)],
   ['markup and surrounding whitespace', ' <b>"{{total}}"</b> \\ \n'],
 ])('saveNote stores %s unchanged', (_description, note) => {
-  expect(editNote('الف', note)).toEqual({ result: 'saved', note });
+  expect(editNote('الف', note)).toEqual({ result: 'accepted', note });
 });
 
 test('saveNote refuses the 501st character', () => {
@@ -27,12 +27,12 @@ test('saveNote refuses the 501st character', () => {
 });
 
 test('saveNote removes an emptied note from the record', () => {
-  expect(editNote('الف', '')).toEqual({ result: 'saved', note: undefined });
+  expect(editNote('الف', '')).toEqual({ result: 'accepted', note: undefined });
 });
 
 test.each([
-  [699, 'saved'],
-  [1000, 'saved'],
+  [699, 'accepted'],
+  [1000, 'accepted'],
   [1001, 'tooLong'],
 ])('editing a joined note of 700 characters to %i returns %s', (length, expectedResult) => {
   expect(editNote('ب'.repeat(700), 'ب'.repeat(length)).result).toBe(expectedResult);

@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 test('a note that brings the list to exactly 2 MB is saved', () => {
-  expect(phone.saveNote(notedFavorite.id, 'بب')).toBe('saved');
+  expect(phone.saveNote(notedFavorite.id, 'بب')).toBe('accepted');
 });
 
 test('a note that exceeds 2 MB by one byte is refused', () => {
