@@ -1,5 +1,11 @@
+import NativeSlider from '@react-native-community/slider';
 import { screen } from '@testing-library/react-native';
-import { emitEvent, type FakeServices, renderApp } from '@/__tests__/support/render-app';
+import {
+  advanceTimers,
+  emitEvent,
+  type FakeServices,
+  renderApp,
+} from '@/__tests__/support/render-app';
 import { bookPackage, freePoem } from '@/__tests__/support/sample-content';
 import {
   getButton,
@@ -9,6 +15,10 @@ import {
   selectRange,
 } from '@/__tests__/support/screen';
 import { t } from '@/locales/i18n';
+
+function getSliderWrapper() {
+  return screen.UNSAFE_getByType(NativeSlider).parent;
+}
 
 test('a selection offers no Repeat when the track has no cues', async () => {
   const audioTracks = bookPackage.audioTracks.map((track) => ({ ...track, cues: [] }));
@@ -35,6 +45,16 @@ describe('after Repeat on the couplets from 6 s to 16 s', () => {
     await emitEvent(() => player.emitUpdate('playing', 16_100));
 
     expect(player.getSource()?.positionMs).toBe(6000);
+  });
+
+  test('the seek slider, which replaces the button, ignores the rest of a double tap', () => {
+    expect(getSliderWrapper()).toHaveStyle({ pointerEvents: 'none' });
+  });
+
+  test('the seek slider accepts touches after 350 ms', async () => {
+    await advanceTimers(350);
+
+    expect(getSliderWrapper()).not.toHaveStyle({ pointerEvents: 'none' });
   });
 
   test('a chip names the range', () => {

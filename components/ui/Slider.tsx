@@ -1,7 +1,8 @@
 import NativeSlider, { type SliderProps as NativeProps } from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/input/double-tap-filter';
 import { SIZE } from '@/theme/tokens';
 import { Adjustable, type AdjustableProps } from './Adjustable';
 
@@ -17,9 +18,10 @@ export function Slider({
   ...sliderProps
 }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  const acceptsTouches = useAcceptsTouches();
   return (
     <Adjustable label={label} valueText={valueText} onAdjust={onAdjust} style={styles.container}>
-      <View aria-hidden>
+      <View aria-hidden collapsable={false} style={!acceptsTouches && styles.inert}>
         <NativeSlider
           // The native slider is right-to-left, like the app.
           inverted={direction === 'ltr'}
@@ -37,7 +39,21 @@ export function Slider({
   );
 }
 
+/**
+ * False during the double-tap interval after mounting. A slider can replace the button that was just
+ * pressed, and its native view handles a touch before the double-tap filter could reject it.
+ */
+function useAcceptsTouches(): boolean {
+  const [acceptsTouches, setAcceptsTouches] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return acceptsTouches;
+}
+
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  inert: { pointerEvents: 'none' },
   slider: { height: SIZE.touchTarget },
 });

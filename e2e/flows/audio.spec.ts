@@ -8,7 +8,7 @@ import {
   waitForDoubleTapInterval,
 } from '@/e2e/support/app';
 import { book, freePoem, freeSection } from '@/e2e/support/book';
-import { longPressElement, swipeElement } from '@/e2e/support/gestures';
+import { longPressElement, swipeSlider } from '@/e2e/support/gestures';
 import { readStoredIndex, resumePoem } from '@/e2e/support/reader';
 import type { Poem } from '@/lib/book/book-package';
 import { t } from '@/locales/i18n';
@@ -66,7 +66,7 @@ for (const isPaused of [false, true]) {
     await playPoem(page);
     if (isPaused) await getButton(page, t('playback.pause')).tap();
 
-    await swipeElement(page.getByRole('slider', { name: t('playback.position') }), 50);
+    await swipeSlider(page.getByRole('slider', { name: t('playback.position') }), 50);
 
     await expect(getCoupletRow(page, 0)).not.toBeInViewport();
     await expect(page.getByLabel(t('playback.reciting'))).toBeInViewport();

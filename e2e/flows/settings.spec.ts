@@ -1,7 +1,7 @@
 import { expect, type Locator, test } from '@playwright/test';
 import { createSettings } from '@/__tests__/support/stored-data';
 import { getButton, getCoupletRow, launchApp } from '@/e2e/support/app';
-import { getBox } from '@/e2e/support/gestures';
+import { getBox, swipeSlider } from '@/e2e/support/gestures';
 import { openAppearanceSheet, openSettings } from '@/e2e/support/settings';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
@@ -24,6 +24,16 @@ for (const openControls of [openSettings, openAppearanceSheet]) {
     await expect(increaseButton).toBeDisabled();
   });
 }
+
+test('the size slider increases toward the left', async ({ page }) => {
+  await launchApp(page);
+  await openSettings(page);
+  const slider = page.getByRole('slider', { name: t('settings.fontSize') });
+
+  await swipeSlider(slider, -150);
+
+  await expect(slider).toHaveAttribute('aria-valuetext', '۲۸');
+});
 
 test('the font grid stays still when the tallest font is selected', async ({ page }) => {
   await launchApp(page);

@@ -1,6 +1,6 @@
 /** Real touch input, through the DevTools protocol: Playwright itself offers only a tap. */
 
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 const MOVE_STEP_COUNT = 10;
 const RELEASE_DELAY_MS = 150;
@@ -39,6 +39,12 @@ export async function swipeElement(locator: Locator, deltaX: number, deltaY = 0)
   // A release in motion starts a fling, and Chromium discards the next tap to stop it.
   await locator.page().waitForTimeout(RELEASE_DELAY_MS);
   await touch.endTouch();
+}
+
+/** A slider ignores touches for 350 ms after it appears. */
+export async function swipeSlider(slider: Locator, deltaX: number) {
+  await expect(slider.locator('> div')).not.toHaveCSS('pointer-events', 'none');
+  await swipeElement(slider, deltaX);
 }
 
 export async function longPressElement(locator: Locator) {

@@ -1,4 +1,4 @@
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 /** In dp. Half a touch target, so the centers of two adjacent controls are different points. */
 const DOUBLE_TAP_DISTANCE = 22;
 
