@@ -3,7 +3,7 @@
  * - `notOwned`: the store definitely has no purchase for this account. Only this status revokes.
  * - `pending`: a payment awaits approval.
  * - `cancelled`: the user closed the store's dialog.
- * - `unavailable`: the store gave no answer. A rejected promise means the same.
+ * - `unavailable`: the store did not respond. A rejected promise means the same.
  */
 export type BillingResult =
   | { status: 'owned'; purchaseToken: string }

@@ -4,6 +4,7 @@ import { createValueStore, type ReadonlyStore, type ValueStore } from '@/lib/sto
 import type { Billing, BillingResult } from './billing';
 import {
   applyResponse,
+  clearDecline,
   clearFinishedOperation,
   getRunningOperation,
   type OwnershipRequest,
@@ -32,7 +33,7 @@ export interface PurchaseController extends ReadonlyStore<PurchaseState> {
   verifyEntitlement(): Promise<void>;
   /** Repeats `verifyEntitlement`, one request at a time, until the returned function is called. */
   pollEntitlement(): () => void;
-  /** Sets `hasView` until the returned function is called, which also clears what the view showed. */
+  /** Sets `isMessageVisible` until the returned function is called, which also clears the results. */
   attachView(): () => void;
 }
 
@@ -42,7 +43,7 @@ export function createPurchaseController(
 ): PurchaseController {
   const { replaceState, ...store } = createValueStore<PurchaseState>({
     isOnline: true,
-    hasView: false,
+    isMessageVisible: false,
     price: undefined,
     ownership: entitlement.getState().full ? 'owned' : 'notOwned',
     operation: null,
@@ -127,7 +128,7 @@ export function createPurchaseController(
 
   function clearResults(): void {
     priceRequestId += 1;
-    replaceState({ ...clearFinishedOperation(getState()), price: undefined });
+    replaceState({ ...clearDecline(clearFinishedOperation(getState())), price: undefined });
   }
 
   function setIsOnline(isOnline: boolean): void {
@@ -136,10 +137,11 @@ export function createPurchaseController(
   }
 
   function attachView(): () => void {
-    replaceState({ ...getState(), hasView: true });
+    // A payment that was declined while no view was attached has been reported by a notice.
+    replaceState({ ...clearDecline(getState()), isMessageVisible: true });
     return () => {
       clearResults();
-      replaceState({ ...getState(), hasView: false });
+      replaceState({ ...getState(), isMessageVisible: false });
     };
   }
 

@@ -38,6 +38,6 @@ export function getPaymentNotice(
   previousState: PurchaseState,
 ): PurchaseMessage | null {
   const hasPaymentEnded = previousState.ownership === 'pending' && state.ownership !== 'pending';
-  if (!hasPaymentEnded || state.hasView) return null;
+  if (!hasPaymentEnded || state.isMessageVisible) return null;
   return state.ownership === 'owned' ? 'approved' : 'declined';
 }

@@ -3,14 +3,14 @@ import type { BillingStatus } from './billing';
 export type PurchaseOperation = 'buy' | 'restore';
 /** The `Billing` methods that report ownership. */
 export type OwnershipRequest = PurchaseOperation | 'currentEntitlement';
-/** `declined` is `notOwned` after a payment, until the next operation starts. */
+/** `declined` is `notOwned` after a payment, until `clearDecline` resets it. */
 type Ownership = 'owned' | 'notOwned' | 'pending' | 'declined';
 
-/** Holds facts only. Every message is derived from them, in purchase-message.ts. */
+/** Stores no message: purchase-message.ts derives each one from these fields. */
 export interface PurchaseState {
   isOnline: boolean;
   /** True while the focused screen shows the purchase messages. */
-  hasView: boolean;
+  isMessageVisible: boolean;
   /** Undefined while loading, and null when the store gave no price. */
   price: string | null | undefined;
   ownership: Ownership;
@@ -23,8 +23,11 @@ export function getRunningOperation({ operation }: PurchaseState): PurchaseOpera
 }
 
 export function startOperation(state: PurchaseState, name: PurchaseOperation): PurchaseState {
-  const ownership = state.ownership === 'declined' ? 'notOwned' : state.ownership;
-  return { ...state, ownership, operation: { name, status: 'running' } };
+  return { ...clearDecline(state), operation: { name, status: 'running' } };
+}
+
+export function clearDecline(state: PurchaseState): PurchaseState {
+  return state.ownership === 'declined' ? { ...state, ownership: 'notOwned' } : state;
 }
 
 export function clearFinishedOperation(state: PurchaseState): PurchaseState {

@@ -134,8 +134,7 @@ describe('a pending payment', () => {
 });
 
 describe('a declined payment', () => {
-  async function declinePayment() {
-    const harness = createPurchaseHarness();
+  async function declinePayment(harness = createPurchaseHarness()) {
     await harness.startPendingPayment();
     harness.billing.purchase.replaceState('notOwned');
     await harness.controller.verifyEntitlement();
@@ -148,6 +147,33 @@ describe('a declined payment', () => {
     await controller.verifyEntitlement();
 
     expect(getResultMessage(controller.getState())).toBe('declined');
+  });
+
+  test('is no longer reported after its view is detached', async () => {
+    const harness = createPurchaseHarness();
+    const detachView = harness.controller.attachView();
+    const { controller } = await declinePayment(harness);
+
+    detachView();
+
+    expect(getResultMessage(controller.getState())).toBeNull();
+  });
+
+  test('is not reported by a view that is attached later', async () => {
+    const { controller } = await declinePayment();
+
+    controller.attachView();
+
+    expect(getResultMessage(controller.getState())).toBeNull();
+  });
+
+  test('does not hide a later failure to load the price', async () => {
+    const { billing, controller } = await declinePayment();
+    billing.getPrice = async () => null;
+
+    await controller.loadPrice();
+
+    expect(getUnlockMessage(controller.getState())).toBe('priceUnavailable');
   });
 
   test('is no longer reported after the next Buy', async () => {
