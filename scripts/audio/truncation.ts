@@ -24,7 +24,9 @@ export async function assertMp3Complete(content: Buffer): Promise<void> {
 
 export function assertWavComplete({ quality }: IAudioMetadata): void {
   if (quality.warnings.some(({ message }) => message.includes('exceeding file length'))) {
-    throw new Error('The file is truncated: it has fewer samples than its header declares');
+    throw new Error(
+      'The file has fewer samples than its header declares: it is truncated, or its header has an unknown length, as when it is written to a pipe. Encode it again to a file',
+    );
   }
 }
 

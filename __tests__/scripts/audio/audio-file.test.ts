@@ -54,6 +54,14 @@ test('measureAudioFile rejects joined MP3 files whose header covers only the fir
   );
 });
 
+test('measureAudioFile names an unknown length in the header of a complete WAV', async () => {
+  const content = readAudioFixture('pcm.wav');
+  for (const chunkId of ['RIFF', 'data']) {
+    content.writeUInt32LE(0xffff_ffff, content.indexOf(chunkId) + 4);
+  }
+  await expect(measureContent('1.wav', content)).rejects.toThrow('header has an unknown length');
+});
+
 test('measureAudioFile rejects AIFF named .wav', async () => {
   await expect(measureContent('1.wav', readAudioFixture('pcm.aiff'))).rejects.toThrow(
     'Unsupported format PCM in AIFF',
