@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { createBookFromCouplets, createTestBook } from '@/__tests__/support/books';
+import { createTestEntries } from '@/__tests__/support/gloss-entries';
 import { readStoredValue, renderApp } from '@/__tests__/support/render-app';
 import { book, freePoem, lockedPoem, shortPoem } from '@/__tests__/support/sample-content';
 import {
@@ -14,6 +15,7 @@ import {
   queryUnlockTitle,
   typeQuery,
 } from '@/__tests__/support/screen';
+import { createSearchBook } from '@/__tests__/support/search';
 import { createPosition, TEST_DATE } from '@/__tests__/support/stored-data';
 import { formatSectionName } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
@@ -60,6 +62,14 @@ test('words in any order have their own heading after the exact matches', async 
   await enterSearchQuery('گل سرخ', { book: createBookFromCouplets([couplets]) });
 
   expect(listGroupHeadings()).toEqual(['دیباچه، در آزمون (۱)', 'بیت‌هایی با همین واژه‌ها (۱)']);
+});
+
+test('fuzzy couplets are listed before the glossary', async () => {
+  const entries = createTestEntries([['میوه', 'باق سیب']]);
+
+  await enterSearchQuery('باق سیب', { book: createSearchBook([['باغ سیب', 'گل سرخ']], entries) });
+
+  expect(listGroupHeadings()).toEqual([`${t('search.fuzzyMatches')} (۱)`, 'واژه‌نامه (۱)']);
 });
 
 describe('a poem result', () => {

@@ -7,8 +7,8 @@ import { t } from '@/locales/i18n';
 const GROUP_TITLES = {
   poem: t('search.poems'),
   anyOrder: t('search.anyOrderMatches'),
-  entry: t('glossary.title'),
   fuzzy: t('search.fuzzyMatches'),
+  entry: t('glossary.title'),
 };
 
 interface GroupRow<Kind, Item> {
@@ -24,7 +24,7 @@ export type ResultRow =
   | GroupRow<'exact' | 'anyOrder' | 'fuzzy', Couplet>
   | GroupRow<'entry', GlossEntry>;
 
-/** Lists poems, exact couplets by section, couplets in any order, entries, then fuzzy matches. */
+/** Lists poems, exact couplets by section, couplets in any order, fuzzy couplets, then entries. */
 export function createResultRows(book: Book, results: SearchResults): ResultRow[] {
   const coupletsBySectionId = new Map<string, Couplet[]>();
   for (const couplet of results.exactCouplets) {
@@ -39,8 +39,8 @@ export function createResultRows(book: Book, results: SearchResults): ResultRow[
       createGroup(formatSectionName(book.getSection(sectionId)), 'exact', couplets),
     ),
     ...createGroup(GROUP_TITLES.anyOrder, 'anyOrder', results.anyOrderCouplets),
-    ...createGroup(GROUP_TITLES.entry, 'entry', results.glossEntries),
     ...createGroup(GROUP_TITLES.fuzzy, 'fuzzy', results.fuzzyCouplets),
+    ...createGroup(GROUP_TITLES.entry, 'entry', results.glossEntries),
   ];
 }
 

@@ -16,6 +16,19 @@ function repeatPair(count: number, text: string) {
   return Array.from({ length: count }, (): [string, string] => [text, 'سرخ']);
 }
 
+/** Repeats `freeText` 150 times in the free poem p1, and `lockedText` in the locked poem p2. */
+function createPartlyLockedBook(freeText: string, lockedText: string) {
+  const largeBook = createBookFromCouplets([
+    repeatPair(150, freeText),
+    repeatPair(150, lockedText),
+  ]);
+  const sections = [
+    { ...largeBook.sections[0], poemIds: ['p1'] },
+    { ...largeBook.sections[0], id: 's1', isFree: false, poemIds: ['p2'] },
+  ];
+  return { ...largeBook, sections };
+}
+
 test.each(['', 'ب', ' بِ ', 'ب\u200c', 'بء', '(*\\'])(
   'searchBook returns null for %j, which has under two normalized characters',
   (query) => {
@@ -99,18 +112,16 @@ test.each([
   ['keeps the partial matches of a free poem before locked whole words', false, 150],
   ['keeps whole words first when every poem is accessible', true, 50],
 ])('searchBook over the cap %s', (_, full, expectedCount) => {
-  const largeBook = createBookFromCouplets([repeatPair(150, 'گلدان'), repeatPair(150, 'گل')]);
-  const sections = [
-    { ...largeBook.sections[0], poemIds: ['p1'] },
-    { ...largeBook.sections[0], id: 's1', isFree: false, poemIds: ['p2'] },
-  ];
-  const results = searchPackage({ ...largeBook, sections }, 'گل', 'all', {
-    ...FREE_ENTITLEMENT,
-    full,
-  });
+  const largeBook = createPartlyLockedBook('گلدان', 'گل');
+  const results = searchPackage(largeBook, 'گل', 'all', { ...FREE_ENTITLEMENT, full });
   expect(results?.exactCouplets.filter(({ poemId }) => poemId === 'p1')).toHaveLength(
     expectedCount,
   );
+});
+
+test('searchBook over the cap keeps free any-order matches before locked exact matches', () => {
+  const results = searchPackage(createPartlyLockedBook('زرد گل', 'گل زرد'), 'گل زرد');
+  expect([results?.exactCouplets.length, results?.anyOrderCouplets.length]).toEqual([50, 150]);
 });
 
 test('searchBook does not search the paraphrase of a locked couplet', () => {
