@@ -6,7 +6,7 @@ import { useUserData } from '@/contexts/UserDataContext';
 import {
   getVisibleCouplet,
   isPoemAccessible,
-  isSectionAccessible,
+  listAccessiblePoemIds,
   type VisibleCouplet,
 } from '@/lib/access/access';
 import type { Couplet } from '@/lib/book/book-package';
@@ -32,10 +32,7 @@ export function useResumePosition(): ReadingPosition | null {
 /** Returns the position in the accessible poem that was left unfinished most recently. */
 export function useUnfinishedPosition(): ReadingPosition | null {
   const book = useBook();
-  const entitlement = useEntitlement();
-  const poemIds = book.sections
-    .filter((section) => isSectionAccessible(section, entitlement))
-    .flatMap((section) => section.poemIds);
+  const poemIds = listAccessiblePoemIds(book.sections, useEntitlement());
   const record = useProgress((records) => findLatestUnfinished(records, poemIds));
   return reconcilePosition(book, record ?? null);
 }

@@ -8,7 +8,7 @@ import { useVisibleCouplet } from '@/hooks/use-access';
 import { formatCoupletNumber } from '@/lib/book/book-labels';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { createRange } from '@/lib/book/couplet-range';
-import { getSecondOffset } from '@/lib/reading/text-segments';
+import { matchesOnlySecondHemistich } from '@/lib/search/highlight';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SPACING } from '@/theme/tokens';
@@ -35,8 +35,7 @@ export function CoupletLink({
   const { first, second } = useVisibleCouplet(couplet);
   const poem = book.getPoem(couplet.poemId);
   const isLocked = second === null;
-  const isMatchHidden =
-    isLocked && highlights.every((span) => span.start >= getSecondOffset(couplet));
+  const isMatchHidden = isLocked && matchesOnlySecondHemistich(couplet, highlights);
   const matchNote = isMatchHidden && t('book.inSecondHemistich');
   const location = joinLabels(
     showsSection && book.getSection(poem.sectionId).label,

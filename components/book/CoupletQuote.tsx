@@ -33,7 +33,7 @@ export function CoupletQuote({ couplet, highlights = [] }: CoupletQuoteProps): R
 }
 
 const styles = StyleSheet.create({
-  // On a tablet the hemistichs would otherwise stand far apart.
+  // `maxWidth` limits the horizontal offset between the hemistichs on a tablet.
   quote: { maxWidth: 420 },
   second: { alignSelf: 'flex-end' },
 });

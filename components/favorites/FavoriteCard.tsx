@@ -17,8 +17,11 @@ import { createRange } from '@/lib/book/couplet-range';
 import type { FavoriteMatch } from '@/lib/favorites/favorite-filter';
 import type { ListedFavorite } from '@/lib/favorites/favorite-list';
 import { hasNote } from '@/lib/favorites/note';
-import { getSecondOffset } from '@/lib/reading/text-segments';
-import { findCoupletHighlights, findTextHighlights } from '@/lib/search/highlight';
+import {
+  findCoupletHighlights,
+  findTextHighlights,
+  matchesOnlySecondHemistich,
+} from '@/lib/search/highlight';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { SIZE, SPACING } from '@/theme/tokens';
@@ -46,7 +49,7 @@ export function FavoriteCard({
   const nameHighlights = findTextHighlights(poem.name, query);
   const { first, second } = useVisibleCouplet(couplet);
   const isLocked = second === null;
-  const isMatchHidden = isLocked && (highlights[0]?.start ?? 0) >= getSecondOffset(couplet);
+  const isMatchHidden = isLocked && matchesOnlySecondHemistich(couplet, highlights);
   const name = formatFavoriteName(item);
 
   function openReader(): void {

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { DisclosureIcon } from '@/components/book/DisclosureIcon';
 import { Highlights } from '@/components/book/Highlights';
 import { AppText } from '@/components/ui/AppText';
-import { Control } from '@/components/ui/Control';
+import { RowControl } from '@/components/ui/RowControl';
 import { useBook } from '@/contexts/BookContext';
 import { useIsPoemLocked } from '@/hooks/use-access';
 import { formatPoemLocation } from '@/lib/book/book-labels';
@@ -12,7 +11,6 @@ import type { Poem } from '@/lib/book/book-package';
 import { findTextHighlights } from '@/lib/search/highlight';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
-import { SPACING } from '@/theme/tokens';
 
 interface PoemResultProps {
   poem: Poem;
@@ -33,34 +31,20 @@ export function PoemResult({ poem, query, onOpen }: PoemResultProps): ReactNode 
   }
 
   return (
-    <Control
+    <RowControl
       label={joinLabels(name, summary, location, isLocked && t('common.locked'))}
       onPress={openReader}
-      style={styles.row}
+      trailing={<DisclosureIcon isLocked={isLocked} size={16} />}
     >
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">
-          <Highlights text={name} spans={findTextHighlights(name, query, 'poem')} />
-        </AppText>
-        <AppText variant="detail" color="textMuted">
-          <Highlights text={summary} spans={findTextHighlights(summary, query, 'poem')} />
-        </AppText>
-        <AppText variant="caption" color="textSubtle">
-          {location}
-        </AppText>
-      </View>
-      <DisclosureIcon isLocked={isLocked} size={16} />
-    </Control>
+      <AppText variant="bodyStrong">
+        <Highlights text={name} spans={findTextHighlights(name, query, 'poem')} />
+      </AppText>
+      <AppText variant="detail" color="textMuted">
+        <Highlights text={summary} spans={findTextHighlights(summary, query, 'poem')} />
+      </AppText>
+      <AppText variant="caption" color="textSubtle">
+        {location}
+      </AppText>
+    </RowControl>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  text: { flex: 1 },
-});

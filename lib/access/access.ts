@@ -18,6 +18,12 @@ export function isPoemAccessible(book: Book, poemId: string, entitlement: Entitl
   return isSectionAccessible(book.getSection(book.getPoem(poemId).sectionId), entitlement);
 }
 
+export function listAccessiblePoemIds(sections: Section[], entitlement: Entitlement): string[] {
+  return sections
+    .filter((section) => isSectionAccessible(section, entitlement))
+    .flatMap((section) => section.poemIds);
+}
+
 export function getVisibleCouplet(
   book: Book,
   couplet: Couplet,

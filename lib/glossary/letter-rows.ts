@@ -6,7 +6,7 @@ export type SenseGroup = [GlossEntry, ...GlossEntry[]];
 /** A letter heading, or a headword with its senses. */
 export type GlossaryRow = string | SenseGroup;
 
-/** Each group stands where its first entry is in `entries`. */
+/** Groups are ordered by the index of their first entry in `entries`. */
 export function groupSenses(entries: GlossEntry[]): SenseGroup[] {
   const groupsByFirstId = new Map<string, SenseGroup>();
   for (const entry of entries) {

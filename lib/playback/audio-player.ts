@@ -9,7 +9,7 @@ export interface PlayerUpdate {
   positionMs: number;
 }
 
-/** `unreachable`: the host of a stream did not answer. `unplayable`: every other cause. */
+/** `unreachable`: the host of a stream did not respond. `unplayable`: every other cause. */
 export type PlayerError = 'unreachable' | 'unplayable';
 
 export interface LoadRequest {

@@ -34,7 +34,7 @@ interface Loop extends TimeRange {
 }
 
 /**
- * Starts tracks, repeats a range, advances through a section and saves what was heard. Only player
+ * Starts tracks, repeats a range, advances through a section and saves the progress. Only player
  * events drive it, because Android stops JavaScript timers in the background.
  */
 export interface ListeningController {
@@ -55,7 +55,7 @@ export function createListeningController(
   const { book, playback, settings, entitlement, progress, position } = dependencies;
   const loop = createValueStore<Loop | null>(null);
 
-  function checkPlayable(track: AudioTrack): boolean {
+  function validateTrackSource(track: AudioTrack): boolean {
     if (!isPoemAccessible(book, track.poemId, entitlement.getState())) return false;
     const hasSource = playback.hasSource(track);
     if (!hasSource) dependencies.onMissingSource();
@@ -76,7 +76,7 @@ export function createListeningController(
   }
 
   function playTrack(track: AudioTrack, positionMs: number): void {
-    if (!checkPlayable(track)) return;
+    if (!validateTrackSource(track)) return;
     clearLoop();
     if (!hasReadingPosition(track)) saveReadingPosition(track, getSavedIndex(track));
     playback.play(track, positionMs);
@@ -96,7 +96,7 @@ export function createListeningController(
 
   function repeatRange(track: AudioTrack, range: CoupletRange): void {
     const timeRange = findTimeRange(track.cues, range);
-    if (timeRange === null || !checkPlayable(track)) return;
+    if (timeRange === null || !validateTrackSource(track)) return;
     loop.replaceState({ track, range, ...timeRange });
     playback.play(track, timeRange.startMs);
   }

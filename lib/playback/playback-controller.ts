@@ -119,7 +119,7 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
     const positionMs = status === 'ended' ? getDurationMs(track) : update.positionMs;
     hasSourcePlayed ||= status === 'playing';
     if (status === state.status && positionMs === state.positionMs) return;
-    // A player that has reached the end goes on to report itself as paused.
+    // After `ended`, the player's later updates have the status `paused`.
     if (state.status === 'ended' && status === 'paused') return;
     if (status === 'buffering' && hasNewFile()) loadTrack(track, positionMs);
     else updateState({ status, positionMs });

@@ -9,7 +9,7 @@ const MAX_FUZZY_MATCH_COUNT = 5;
 const MIN_RELATIVE_SCORE = 0.6;
 const TRIGRAM_LENGTH = 3;
 
-/** Less than a whole couplet scores, so that a text copied from the app finds each one in it. */
+/** Below the score of one whole couplet, so that a query of several couplets matches each. */
 const MAX_REQUIRED_SCORE = 25;
 
 /** Each trigram costs one scan of the book, so only the rarest select the candidates. */

@@ -6,7 +6,7 @@ import {
   splitWords,
   type Word,
 } from '@/lib/persian/normalize';
-import { joinHemistichs } from '@/lib/reading/text-segments';
+import { getSecondOffset, joinHemistichs } from '@/lib/reading/text-segments';
 import { createWordPattern } from './any-order-search';
 import { findSimilarWords } from './fuzzy-search';
 import { findTermWords } from './poem-terms';
@@ -30,6 +30,16 @@ export function findCoupletHighlights(
   matchKind?: MatchKind,
 ): TextSpan[] {
   return findTextHighlights(joinHemistichs(couplet), queryText, matchKind);
+}
+
+/** True when `couplet` has `highlights`, and its first hemistich has none of them. */
+export function matchesOnlySecondHemistich(
+  couplet: Couplet,
+  highlights: readonly TextSpan[],
+): boolean {
+  return (
+    highlights.length > 0 && highlights.every(({ start }) => start >= getSecondOffset(couplet))
+  );
 }
 
 /** An entry that was found only by one of its forms has its whole headword highlighted. */

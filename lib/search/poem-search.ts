@@ -10,16 +10,16 @@ import { type Scored, selectBestItems } from './ranking';
 const MAX_POEM_COUNT = 5;
 const MIN_RELATIVE_SCORE = 0.5;
 
-/** What a listed poem must reach. A rare word that occurs once in the verses scores about 1. */
+/** The minimum values of a result. A rare word that occurs once in the verses scores about 1. */
 const THRESHOLDS = { termRelevance: 0, coverage: 0.4, score: 0.5 };
 
 /**
- * Listed couplets already show a passing mention, so above them a term must be as relevant as one
- * occurrence in the summary.
+ * Couplet results already cover low-frequency matches, so a term counts toward `coverage` only from
+ * a relevance of 1/3, which equals one occurrence in the summary.
  */
 const THRESHOLDS_WITH_COUPLETS = { termRelevance: 1 / 3, coverage: 0.5, score: 0.8 };
 
-/** The weighted frequency at which a term earns half of its weight. */
+/** The weighted frequency at which a term's relevance is 0.5. */
 const SATURATION_FREQUENCY = 2;
 
 const TYPICAL_COUPLET_COUNT = 15;
@@ -68,7 +68,7 @@ export function findPoems(index: PoemIndex, query: Query, hasCoupletResults: boo
   const thresholds = hasCoupletResults ? THRESHOLDS_WITH_COUPLETS : THRESHOLDS;
   const candidates: Scored<Poem>[] = [];
   sumTermMatches(termMatches, thresholds.termRelevance).forEach(({ relevance, coverage }, poem) => {
-    // Coverage puts a poem with every term above one that is only about some of them.
+    // Squaring `coverage` ranks a match of every term above a high `relevance` for a subset.
     const score = relevance * coverage ** 2;
     if (coverage >= thresholds.coverage && score >= thresholds.score) {
       candidates.push({ item: poem, score });
@@ -79,7 +79,7 @@ export function findPoems(index: PoemIndex, query: Query, hasCoupletResults: boo
 
 function listFields(poem: Poem): PoemField[] {
   const { name, title, keywords, summary, verses } = poem.termTexts;
-  // A long poem has many subjects, so it is less about each of its words.
+  // Length normalization: 1 at TYPICAL_COUPLET_COUNT couplets, and lower for a longer poem.
   const lengthFactor = 2 / (1 + poem.coupletIds.length / TYPICAL_COUPLET_COUNT);
   return [
     { poem, termText: name, weight: 3 },
@@ -96,7 +96,7 @@ function matchTerm(index: PoemIndex, term: PoemTerm): TermMatch {
   countOccurrences(index, term).forEach((frequency, poem) => {
     const relevance = frequency / (frequency + SATURATION_FREQUENCY);
     relevanceByPoem.set(poem, relevance);
-    // A poem counts by its relevance, so passing mentions do not make a theme look common.
+    // Adding `relevance` instead of 1 keeps low-frequency matches from lowering the term's weight.
     documentFrequency += relevance;
   });
   return { weight: Math.log(1 + index.poemCount / (1 + documentFrequency)), relevanceByPoem };

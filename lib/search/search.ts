@@ -1,4 +1,4 @@
-import { isSectionAccessible } from '@/lib/access/access';
+import { listAccessiblePoemIds } from '@/lib/access/access';
 import type { Entitlement } from '@/lib/access/entitlement';
 import type { Book } from '@/lib/book/book';
 import type { Couplet, Poem, Section } from '@/lib/book/book-package';
@@ -59,11 +59,9 @@ export function searchBook(
   const fuzzyCouplets =
     includesVerses && !hasMatches ? findFuzzyMatches(index.fuzzyCouplets, query) : [];
   const hasCoupletResults = hasMatches || fuzzyCouplets.length > 0;
-  const accessiblePoemIds = index.sections
-    .filter((section) => isSectionAccessible(section, entitlement))
-    .flatMap((section) => section.poemIds);
+  const accessiblePoemIds = new Set(listAccessiblePoemIds(index.sections, entitlement));
   return {
-    ...capResults({ exactMatches, anyOrderCouplets, glossEntries }, new Set(accessiblePoemIds)),
+    ...capResults({ exactMatches, anyOrderCouplets, glossEntries }, accessiblePoemIds),
     poems: includesVerses ? findPoems(index.poems, query, hasCoupletResults) : [],
     fuzzyCouplets,
   };

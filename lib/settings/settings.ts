@@ -36,7 +36,7 @@ export const DEFAULT_SETTINGS: Settings = {
   autoAdvance: true,
 };
 
-/** A hemistich has more room on a tablet, and on a phone so narrow that couplets are stacked. */
+/** A hemistich's column is wider on a tablet, and on a phone so narrow that couplets are stacked. */
 export function getDefaultSettings(windowWidth: number): Settings {
   const hasWideColumn = windowWidth < MIN_SIDE_BY_SIDE_WIDTH || windowWidth >= MIN_TABLET_WIDTH;
   return hasWideColumn ? { ...DEFAULT_SETTINGS, fontSize: 22 } : DEFAULT_SETTINGS;

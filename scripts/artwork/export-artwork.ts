@@ -32,12 +32,12 @@ function createSvg({ width, height, scale, isMonochrome }: Artwork): string {
     '<svg ',
     `<svg y="${(height * (1 - scale)) / 2}" width="${width}" height="${height * scale}" `,
   );
-  const content = isMonochrome ? convertToStencil(medallion) : medallion;
+  const content = isMonochrome ? convertToAlphaMask(medallion) : medallion;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`;
 }
 
 /** Android tints a monochrome icon by its alpha channel, so the green parts become transparent. */
-function convertToStencil(medallion: string): string {
+function convertToAlphaMask(medallion: string): string {
   const mask = medallion.replaceAll(coverAccent, 'white').replaceAll(cover, 'black');
   return `<mask id="stencil">${mask}</mask><rect width="100%" height="100%" mask="url(#stencil)"/>`;
 }

@@ -47,7 +47,7 @@ async function publishAudio(): Promise<void> {
       'A cue file does not match. If its timings are correct, as after re-encoding, add --allow-cue-mismatch.',
     );
   }
-  await publishWithProgress(mediaStore, recordings);
+  await publishRecordings(mediaStore, recordings);
 
   const recitations = mergeRecitations(existingRecitations, recordings);
   writeJsonFile(options.recitations, recitations, 2);
@@ -65,7 +65,7 @@ function printWarning({ location, message }: ValidationIssue): void {
   console.warn(`Warning: ${location}: ${message}`);
 }
 
-async function publishWithProgress(mediaStore: MediaStore, recordings: Recording[]): Promise<void> {
+async function publishRecordings(mediaStore: MediaStore, recordings: Recording[]): Promise<void> {
   for (const [index, recording] of recordings.entries()) {
     const megabytes = (recording.recitation.bytes / 1_000_000).toFixed(1);
     const progress = `[${index + 1}/${recordings.length}]`;

@@ -31,7 +31,7 @@ export function readTableDirectory<Column extends string>(
   return { directory, rows, isComplete: !files.includes(undefined) };
 }
 
-/** "Save As" leaves the original beside the edited file, and only the editor knows which is right. */
+/** "Save As" leaves the original beside the edited file, and either could be the current version. */
 function listTableFiles(directory: string): string[] {
   const pathsByStem = new Map<string, string>();
   const issues: ValidationIssue[] = [];

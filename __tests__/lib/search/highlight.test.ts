@@ -8,6 +8,7 @@ import {
   findCoupletHighlights,
   findHeadwordHighlights,
   findTextHighlights,
+  matchesOnlySecondHemistich,
 } from '@/lib/search/highlight';
 
 function createCouplet(first: string, second: string) {
@@ -121,5 +122,16 @@ test('findCoupletHighlights covers the text of the query', () => {
       expect(normalizeText(highlightedText)).toContain(normalizeText(query));
     }),
     PROPERTY_OPTIONS,
+  );
+});
+
+test.each([
+  ['نگاه', true],
+  ['کوزه', false],
+  ['هواپیما', false],
+])('matchesOnlySecondHemistich for «%s» is %s', (query, expectedResult) => {
+  const { couplet } = example;
+  expect(matchesOnlySecondHemistich(couplet, findCoupletHighlights(couplet, query))).toBe(
+    expectedResult,
   );
 });
