@@ -1,5 +1,5 @@
 import { createBook } from '@/lib/book/book';
-import type { BookPackage, Poem } from '@/lib/book/book-package';
+import type { BookPackage, Couplet, Poem } from '@/lib/book/book-package';
 import { joinHemistichs } from '@/lib/reading/text-segments';
 import { createTermText } from '@/lib/search/poem-terms';
 import type { ValidationIssue } from './content-error';
