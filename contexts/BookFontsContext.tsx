@@ -1,22 +1,25 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
+import { getFullWidthScale } from '@/lib/reading/couplet-layout';
 import { BOOK_FONTS } from '@/theme/fonts';
 import { createRunStyles, type RunStyles } from '@/theme/run-styles';
+import { SIZE } from '@/theme/tokens';
 import { createBookStyle, type FontStyle } from '@/theme/typography';
-import { useFontScale } from './FontScaleContext';
 import { useTheme } from './ThemeContext';
 import { useUserData } from './UserDataContext';
 import { useRequiredContext } from './use-required-context';
 
-/** Text that has the full width is larger than a hemistich in its column. */
-const FULL_WIDTH_SCALE = 1.3;
-const SMALL_MEANING_SCALE = 1.1;
-const LIST_HEADWORD_SCALE = 1.5;
+// Relative to a quote.
+const LIST_VERSE_SCALE = 0.77;
+const SMALL_MEANING_SCALE = 0.85;
+const LIST_HEADWORD_SCALE = 1.15;
+
 const HEADWORD_SIZE_INCREMENT = 18;
 
 /** The styles of the book's own text, from the font settings. */
 interface BookFonts {
-  verse: FontStyle;
+  listVerse: FontStyle;
   quote: FontStyle;
   headword: FontStyle;
   listHeadword: FontStyle;
@@ -33,17 +36,19 @@ export function BookFontsProvider({ children }: PropsWithChildren): ReactNode {
   const verseFont = useStore(settings, (state) => BOOK_FONTS[state.verseFont]);
   const meaningFont = useStore(settings, (state) => BOOK_FONTS[state.meaningFont]);
   const fontSize = useStore(settings, (state) => state.fontSize);
-  const scaledSize = fontSize * useFontScale();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledSize = fontSize * fontScale;
+  const quoteSize = fontSize * getFullWidthScale(Math.min(width, SIZE.maxContentWidth), scaledSize);
   const { colors } = useTheme();
   const bookFonts: BookFonts = {
-    verse: createBookStyle(verseFont, fontSize),
-    quote: createBookStyle(verseFont, fontSize * FULL_WIDTH_SCALE),
+    listVerse: createBookStyle(verseFont, quoteSize * LIST_VERSE_SCALE),
+    quote: createBookStyle(verseFont, quoteSize),
     headword: createBookStyle(verseFont, fontSize + HEADWORD_SIZE_INCREMENT),
-    listHeadword: createBookStyle(verseFont, fontSize * LIST_HEADWORD_SCALE),
-    meaning: createBookStyle(meaningFont, fontSize * FULL_WIDTH_SCALE),
-    smallMeaning: createBookStyle(meaningFont, fontSize * SMALL_MEANING_SCALE),
+    listHeadword: createBookStyle(verseFont, quoteSize * LIST_HEADWORD_SCALE),
+    meaning: createBookStyle(meaningFont, quoteSize),
+    smallMeaning: createBookStyle(meaningFont, quoteSize * SMALL_MEANING_SCALE),
     verseRuns: createRunStyles(verseFont, scaledSize, colors),
-    largeVerseRuns: createRunStyles(verseFont, scaledSize * FULL_WIDTH_SCALE, colors),
+    largeVerseRuns: createRunStyles(verseFont, quoteSize * fontScale, colors),
   };
   return <BookFontsContext value={bookFonts}>{children}</BookFontsContext>;
 }

@@ -7,6 +7,8 @@ import { createBookStyle, NO_BREAK_SPACE } from './typography';
 export interface RunStyles {
   row: ViewStyle;
   text: TextStyle;
+  /** Aligns the couplet's number with the text. */
+  gutter: ViewStyle;
   /** Goes at each end of a run, to keep overhanging glyphs inside its Text. `text` cancels its width. */
   padding: string;
 }
@@ -24,6 +26,7 @@ export function createRunStyles(font: BookFont, size: number, colors: Colors): R
       alignItems: 'flex-start',
       columnGap: spaceWidth,
     },
+    gutter: { marginTop: fontStyle.paddingTop },
     text: {
       ...fontStyle,
       flexShrink: 1,

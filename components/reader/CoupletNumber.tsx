@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useBookFonts } from '@/contexts/BookFontsContext';
 import { COUPLET_GUTTER_WIDTH, STACKED_GUTTER_WIDTH } from '@/lib/reading/couplet-layout';
 import { formatNumber } from '@/locales/numbers';
 import { SPACING } from '@/theme/tokens';
@@ -19,12 +20,13 @@ export function CoupletNumber({
   isStacked,
   ...pressProps
 }: CoupletNumberProps): ReactNode {
+  const { verseRuns } = useBookFonts();
   return (
     <Pressable
       accessible={false}
       focusable={false}
       {...pressProps}
-      style={[styles.gutter, isStacked && styles.stackedGutter]}
+      style={[styles.gutter, verseRuns.gutter, isStacked && styles.stackedGutter]}
     >
       {isFavorite && <Icon name="star" size={11} color="accentIcon" />}
       <AppText variant="caption" color="textSubtle" maxFontScale={1}>

@@ -5,11 +5,15 @@ import { DisclosureIcon } from '@/components/book/DisclosureIcon';
 import { AppText } from '@/components/ui/AppText';
 import { Control } from '@/components/ui/Control';
 import { useBookFonts } from '@/contexts/BookFontsContext';
+import { useFontScale } from '@/contexts/FontScaleContext';
 import { createStyleSheets, useStyles } from '@/hooks/use-styles';
 import type { HardWord } from '@/lib/reading/hard-words';
 import { t } from '@/locales/i18n';
 import { joinLabels } from '@/locales/labels';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+/** With less room beside the word, the meaning wraps below it. */
+const MIN_MEANING_WIDTH_EM = 9;
 
 interface HardWordRowProps {
   word: HardWord;
@@ -22,6 +26,7 @@ export function HardWordRow({ word, isEmphasized }: HardWordRowProps): ReactNode
   const navigation = useNavigation();
   const bookFonts = useBookFonts();
   const [meaning, detail] = isEmphasized ? listEmphasizedLines(word) : [word.meaning];
+  const minMeaningWidth = MIN_MEANING_WIDTH_EM * bookFonts.meaning.fontSize * useFontScale();
   const linkLabel = isEmphasized && t('reader.openInGlossary');
   return (
     <Control
@@ -29,11 +34,11 @@ export function HardWordRow({ word, isEmphasized }: HardWordRowProps): ReactNode
       onPress={() => navigation.navigate('GlossaryEntry', { glossId: word.entry.id })}
       style={[styles.row, isEmphasized && styles.emphasized]}
     >
-      <AppText variant={bookFonts.quote} color="accentText" style={styles.word}>
-        {word.text}
-      </AppText>
       <View style={styles.content}>
-        <View style={styles.meaning}>
+        <AppText variant={bookFonts.quote} color="accentText" style={styles.word}>
+          {word.text}
+        </AppText>
+        <View style={[styles.meaning, { flexBasis: minMeaningWidth }]}>
           <AppText variant={bookFonts.meaning}>{meaning}</AppText>
           {detail !== undefined && (
             <AppText variant={bookFonts.smallMeaning} color="textMuted">
@@ -68,7 +73,7 @@ const styleSheets = createStyleSheets((colors) => ({
     borderRadius: RADIUS.card,
   },
   emphasized: { backgroundColor: colors.highlight },
-  word: { minWidth: '22%', maxWidth: '36%' },
+  word: { minWidth: '23%', maxWidth: '100%' },
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -76,6 +81,6 @@ const styleSheets = createStyleSheets((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  // With flexShrink too, Yoga would give it a basis of 0, and the link would never wrap below it.
+  // With flexShrink too, Yoga would give it a basis of 0, and it would never wrap.
   meaning: { flexGrow: 1, maxWidth: '100%' },
 }));

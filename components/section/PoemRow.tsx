@@ -24,7 +24,7 @@ export function PoemRow({ poem, isCurrent }: { poem: Poem; isCurrent: boolean })
   const styles = useStyles(styleSheets);
   const navigation = useNavigation();
   const book = useBook();
-  const { verse } = useBookFonts();
+  const { listVerse } = useBookFonts();
   const isFinished = useProgress((records) => findPoemProgress(records, poem.id)?.isFinished);
   const resumeIndex = useProgress((records) => getResumeIndex(records, poem));
   const { first } = book.getCouplet(formatCoupletId(poem.id, 0));
@@ -50,7 +50,7 @@ export function PoemRow({ poem, isCurrent }: { poem: Poem; isCurrent: boolean })
         <View style={styles.text}>
           <AppText variant="bodyStrong">{poem.name}</AppText>
           <View style={styles.details}>
-            <AppText color="textMuted" variant={verse} style={styles.verse}>
+            <AppText color="textMuted" variant={listVerse} style={styles.verse}>
               {first}
             </AppText>
             <AppText

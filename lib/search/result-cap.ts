@@ -25,10 +25,7 @@ export interface CappedResults {
   totalCount: number;
 }
 
-/**
- * Divides MAX_RESULT_COUNT rows between entries and couplets. Accessible couplets are kept before
- * locked ones, and within each, exact matches before any-order matches.
- */
+/** Divides MAX_RESULT_COUNT rows among exact couplets, then entries, then any-order couplets. */
 export function capResults(
   { exactMatches, anyOrderCouplets, glossEntries }: AllMatches,
   accessiblePoemIds: Set<string>,
@@ -39,9 +36,8 @@ export function capResults(
   );
   const keptEntries = glossEntries.slice(0, maxEntryCount);
   const isAccessible = ({ poemId }: Couplet): boolean => accessiblePoemIds.has(poemId);
-  const rankedCouplets = prioritizeItems(
-    rankMatches(exactMatches).concat(anyOrderCouplets),
-    isAccessible,
+  const rankedCouplets = prioritizeItems(rankMatches(exactMatches), isAccessible).concat(
+    prioritizeItems(anyOrderCouplets, isAccessible),
   );
   const keptCouplets = new Set(rankedCouplets.slice(0, MAX_RESULT_COUNT - keptEntries.length));
   const isKept = (couplet: Couplet): boolean => keptCouplets.has(couplet);

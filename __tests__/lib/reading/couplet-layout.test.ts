@@ -1,4 +1,4 @@
-import { getCoupletLayout } from '@/lib/reading/couplet-layout';
+import { getCoupletLayout, getFullWidthScale } from '@/lib/reading/couplet-layout';
 
 test.each([
   [359, 14, 'stacked'],
@@ -8,4 +8,14 @@ test.each([
   [720, 56, 'stacked'],
 ])('getCoupletLayout at width %i and size %i is %s', (width, scaledFontSize, expectedLayout) => {
   expect(getCoupletLayout(width, scaledFontSize)).toBe(expectedLayout);
+});
+
+test.each([
+  [360, 16, 1.3],
+  [720, 22, 1.3],
+  [390, 24, 1.2],
+  [320, 22, 1],
+  [320, 28, 1],
+])('getFullWidthScale at width %i and size %i is %f', (width, fontSize, expectedScale) => {
+  expect(getFullWidthScale(width, fontSize)).toBeCloseTo(expectedScale);
 });
