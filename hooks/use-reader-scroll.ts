@@ -8,6 +8,7 @@ import type { ReaderVisit } from '@/lib/reading/reader-visit';
 import { findReadingIndex } from '@/lib/reading/reading-line';
 import { getRevealTarget } from '@/lib/scrolling/list-geometry';
 import { hasSameTextLayout } from '@/lib/settings/settings';
+import type { ReadonlyStore } from '@/lib/store/store';
 import { type ListScroll, useListScroll } from './use-list-scroll';
 
 /** The fraction of the window that shows the text before a recited or looked-up couplet. */
@@ -27,6 +28,7 @@ export interface ReaderScroll {
 export function useReaderScroll(
   visit: ReaderVisit,
   tracker: PositionTracker,
+  footerHeight: ReadonlyStore<number>,
   onUserScroll: () => void,
 ): ReaderScroll {
   const { settings } = useUserData();
@@ -57,13 +59,17 @@ export function useReaderScroll(
   );
 
   function scrollToCouplet(index: number): void {
-    tracker.setCoupletIndex(index);
-    list.scrollToTarget({ index, topMargin: contextHeight }, isAnimated);
+    revealCouplet(index, footerHeight.getState(), contextHeight);
   }
 
-  function revealCouplet(index: number, coveredHeight: number): void {
+  function revealCouplet(index: number, coveredHeight: number, topMargin?: number): void {
     const geometry = list.getGeometry();
-    const target = getRevealTarget(geometry, index, geometry.viewportHeight - coveredHeight);
+    const target = getRevealTarget(
+      geometry,
+      index,
+      geometry.viewportHeight - coveredHeight,
+      topMargin,
+    );
     tracker.setCoupletIndex(index);
     list.scrollToTarget(target, isAnimated);
   }

@@ -67,7 +67,14 @@ export const THEMES: Record<'day' | 'night', Theme> = {
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const RADIUS = { card: 14, cover: 20, sheet: 32, pill: 999 } as const;
-export const SIZE = { header: 56, button: 48, touchTarget: 44, maxContentWidth: 720 } as const;
+export const SIZE = {
+  header: 56,
+  button: 48,
+  touchTarget: 44,
+  maxContentWidth: 720,
+  /** Limits the offset between two stacked hemistichs on a tablet. */
+  maxStackedWidth: 500,
+} as const;
 export const OPACITY = { pressed: 0.7, disabled: 0.4, backdrop: 0.45 } as const;
 export const MOTION_DURATION_MS = 300;
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.22)';

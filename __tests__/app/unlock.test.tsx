@@ -149,7 +149,7 @@ describe('price', () => {
     const billing = await openUnlock('unavailable');
     billing.outcome.replaceState('success');
 
-    await pressButton(t('common.retry'));
+    await pressButton(t('unlock.reloadPrice'));
 
     expect(getButton(BUY_LABEL)).toBeEnabled();
   });

@@ -6,6 +6,7 @@ import { useVisibleCouplet } from '@/hooks/use-access';
 import type { Couplet, TextSpan } from '@/lib/book/book-package';
 import { getSecondOffset } from '@/lib/reading/text-segments';
 import { t } from '@/locales/i18n';
+import { SIZE } from '@/theme/tokens';
 import { Highlights } from './Highlights';
 
 interface CoupletQuoteProps {
@@ -33,7 +34,6 @@ export function CoupletQuote({ couplet, highlights = [] }: CoupletQuoteProps): R
 }
 
 const styles = StyleSheet.create({
-  // `maxWidth` limits the horizontal offset between the hemistichs on a tablet.
-  quote: { maxWidth: 420 },
+  quote: { maxWidth: SIZE.maxStackedWidth },
   second: { alignSelf: 'flex-end' },
 });

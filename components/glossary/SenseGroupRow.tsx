@@ -45,7 +45,7 @@ export function SenseGroupRow({ senses, query = '' }: SenseGroupRowProps): React
             onPress={() => navigation.navigate('GlossaryEntry', { glossId: id })}
             style={styles.sense}
           >
-            <AppText variant="label" color="accentText">
+            <AppText variant="label" color="textSubtle" isCentered style={styles.number}>
               {formatNumber(senseIndex + 1)}
             </AppText>
             <AppText color="textMuted" variant={bookFonts.meaning} style={styles.meaning}>
@@ -61,5 +61,6 @@ export function SenseGroupRow({ senses, query = '' }: SenseGroupRowProps): React
 const styles = StyleSheet.create({
   group: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   sense: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  number: { minWidth: SPACING.md },
   meaning: { flex: 1 },
 });

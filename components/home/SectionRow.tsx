@@ -55,5 +55,5 @@ export function SectionRow({ section }: { section: Section }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  progress: { width: 44 },
+  progress: { width: '11%' },
 });

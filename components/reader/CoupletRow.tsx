@@ -154,6 +154,6 @@ const styleSheets = createStyleSheets((colors) => ({
     backgroundColor: colors.success,
   },
   column: { flex: 1, justifyContent: 'center' },
-  stack: { flex: 1, gap: SPACING.xs, paddingEnd: SPACING.md },
+  stack: { flex: 1, maxWidth: SIZE.maxStackedWidth, gap: SPACING.xs, paddingEnd: SPACING.md },
   stackedSecond: { justifyContent: 'flex-end' },
 }));

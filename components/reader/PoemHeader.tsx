@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   },
   titles: { paddingHorizontal: SPACING.xxl, paddingBottom: SPACING.md },
   sourceTitle: { marginBottom: SPACING.sm },
-  summary: { marginTop: SPACING.md },
+  summary: { alignSelf: 'center', maxWidth: 520, marginTop: SPACING.md },
 });

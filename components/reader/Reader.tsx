@@ -53,6 +53,7 @@ export function Reader({ poem, visit }: { poem: Poem; visit: ReaderVisit }): Rea
   const { list, scrollToCouplet, revealCouplet, revealVerses } = useReaderScroll(
     visit,
     tracker,
+    footerHeight,
     stopFollowing,
   );
   const hasNoOverlay = !isSheetOpen && !isAppearanceOpen && !range;

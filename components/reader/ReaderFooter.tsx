@@ -20,7 +20,11 @@ export function ReaderFooter({ sheet, onHeightChange, children }: ReaderFooterPr
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
       style={[styles.footer, { minHeight: sheet ? sheetHeight : insets.bottom }]}
     >
-      <View collapsable={false} aria-hidden={Boolean(sheet)}>
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(sheet)}
+        style={Boolean(sheet) && styles.covered}
+      >
         {children}
       </View>
       {sheet}
@@ -30,4 +34,5 @@ export function ReaderFooter({ sheet, onHeightChange, children }: ReaderFooterPr
 
 const styles = StyleSheet.create({
   footer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  covered: { opacity: 0 },
 });

@@ -15,8 +15,9 @@ import { formatShareText } from '@/lib/reading/share-text';
 import { t } from '@/locales/i18n';
 import { SPACING } from '@/theme/tokens';
 
-/** In a narrower header, the name takes both lines. */
+// In a narrower header, or with a longer name, the name takes both lines.
 const MIN_SUBTITLE_WIDTH = 360;
+const MAX_ONE_LINE_LENGTH = 17;
 
 interface ReaderHeaderProps {
   poem: Poem;
@@ -66,9 +67,15 @@ function ReaderTitles({ poem, list }: Pick<ReaderHeaderProps, 'poem' | 'list'>):
       </AppText>
     );
   }
-  if (width / fontScale < MIN_SUBTITLE_WIDTH) {
+  const isNarrow = width / fontScale < MIN_SUBTITLE_WIDTH;
+  if (isNarrow || poem.name.length > MAX_ONE_LINE_LENGTH) {
     return (
-      <AppText role="heading" variant="label" isCompact numberOfLines={2}>
+      <AppText
+        role="heading"
+        variant={isNarrow ? 'captionStrong' : 'label'}
+        isCompact
+        numberOfLines={2}
+      >
         {poem.name}
       </AppText>
     );

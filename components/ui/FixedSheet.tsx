@@ -13,8 +13,7 @@ import { CONTENT_COLUMN, SPACING } from '@/theme/tokens';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SHEET_ANIMATION, sheetStyleSheets } from './sheet-style';
 
-const MAX_HEIGHT = 400;
-const MAX_WINDOW_FRACTION = 0.53;
+const WINDOW_FRACTION = 0.5;
 /** The slide starts with the header in view, so the first frame already shows a response. */
 const INITIAL_OFFSET_FRACTION = 0.8;
 const CLOSE_DRAG_DISTANCE = 48;
@@ -27,7 +26,7 @@ interface FixedSheetProps extends SheetHeaderProps {
 
 export function useFixedSheetHeight(): number {
   const { height } = useWindowDimensions();
-  return Math.min(Math.round(height * MAX_WINDOW_FRACTION), MAX_HEIGHT);
+  return Math.round(height * WINDOW_FRACTION);
 }
 
 /**

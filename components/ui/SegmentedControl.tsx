@@ -46,11 +46,13 @@ export function SegmentedControl<Option extends string>({
 
 const styleSheets = createStyleSheets((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.pill, backgroundColor: colors.surfaceMuted },
-  segment: { flex: 1, padding: SPACING.xs },
+  segment: { flexGrow: 1, padding: SPACING.xs },
   pill: {
     alignItems: 'center',
     justifyContent: 'center',
+    minWidth: 72,
     minHeight: 36,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },

@@ -62,7 +62,7 @@ function BuyButton({ state }: { state: PurchaseState }): ReactNode {
     return <Button variant="secondary" label={t('unlock.priceLoading')} isBusy />;
   }
   if (price === null) {
-    return <Button icon="refresh" label={t('common.retry')} onPress={purchases.loadPrice} />;
+    return <Button icon="refresh" label={t('unlock.reloadPrice')} onPress={purchases.loadPrice} />;
   }
   return (
     <Button

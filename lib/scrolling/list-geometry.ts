@@ -21,15 +21,16 @@ export function getTargetOffset(geometry: ListGeometry, target: ScrollTarget): n
 }
 
 /**
- * Returns the target that moves the row at `index` least while it fits in the viewport's first
- * `visibleHeight`. A taller row shows its top.
+ * Returns the target nearest to `topMargin`, by default the present one, at which the row at `index`
+ * fits in the viewport's first `visibleHeight`. A taller row shows its top.
  */
 export function getRevealTarget(
   geometry: ListGeometry,
   index: number,
   visibleHeight: number,
+  topMargin: number = geometry.getRowBounds(index).top - geometry.offset,
 ): ScrollTarget {
   const { top, bottom } = geometry.getRowBounds(index);
   const maxTopMargin = visibleHeight - (bottom - top);
-  return { index, topMargin: Math.max(0, Math.min(top - geometry.offset, maxTopMargin)) };
+  return { index, topMargin: Math.max(0, Math.min(topMargin, maxTopMargin)) };
 }

@@ -1,5 +1,5 @@
 import { book } from '@/__tests__/support/sample-content';
-import { groupSenses } from '@/lib/glossary/letter-rows';
+import { groupSenses, insertLetterHeadings, isLetterHeading } from '@/lib/glossary/letter-rows';
 
 test('groupSenses joins the senses of one spelling, also when they are not adjacent', () => {
   const entries = ['ravan-flowing', 'malek-king', 'ravan-soul', 'molk-kingdom'].map(
@@ -12,4 +12,12 @@ test('groupSenses joins the senses of one spelling, also when they are not adjac
     ['ravan-flowing', 'ravan-soul'],
     ['malek-king', 'molk-kingdom'],
   ]);
+});
+
+test('insertLetterHeadings adds each letter once', () => {
+  const expectedLetters = [...new Set(book.glossEntries.map((entry) => entry.letter))];
+
+  const rows = insertLetterHeadings(groupSenses(book.glossEntries));
+
+  expect(rows.filter(isLetterHeading)).toEqual(expectedLetters);
 });

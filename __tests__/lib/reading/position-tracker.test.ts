@@ -71,3 +71,7 @@ test.each(['resumeVisit', 'flushPosition'])(
     expect(position.getState().coupletIndex).toBe(30);
   },
 );
+
+test('a visit at another couplet keeps the stored progress until the reader moves', () => {
+  expect(startVisit({ coupletIndex: 5 }).records.getState()).toMatchObject([{ coupletIndex: 20 }]);
+});
