@@ -65,12 +65,6 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
     return list?.getLayout(0) ? Math.max(0, list.getFirstVisibleIndex()) : 0;
   }
 
-  function scrollToTarget(target: ScrollTarget, isAnimated: boolean): void {
-    // Android cancels an animation when it corrects the offset for newly measured rows.
-    const isNear = Math.abs(getTargetOffset(getGeometry(), target) - offset) < viewportHeight;
-    controller.scrollToTarget(target, isAnimated && isNear);
-  }
-
   function anchorTopRow(): void {
     if (controller.hasTarget()) return;
     const index = getTopIndex();
@@ -96,6 +90,8 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
       },
       onContentSizeChange: (_width, height) => {
         contentHeight = height;
+        // The list's own correction for newly measured rows can stop an animation midway.
+        controller.cancelAnimation();
         handleChange('app');
       },
       onCommitLayoutEffect: () => handleChange('app'),
@@ -114,7 +110,7 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
     },
     getGeometry,
     getTopIndex,
-    scrollToTarget,
+    scrollToTarget: controller.scrollToTarget,
     anchorTopRow,
     subscribe: (listener) => {
       listeners.add(listener);

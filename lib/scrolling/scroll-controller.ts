@@ -28,6 +28,8 @@ export interface ScrollController {
   scrollToTarget(target: ScrollTarget, isAnimated: boolean): void;
   /** Returns to the target. Call it after each layout change and each scroll event. */
   correctOffset(): void;
+  /** Makes the next correction jump to the target. */
+  cancelAnimation(): void;
   hasTarget(): boolean;
   releaseTarget(): void;
   /** Returns the source of the scroll event that has just changed the list's offset. */
@@ -40,7 +42,8 @@ export function createScrollController(list: ScrollableList): ScrollController {
 
   function scrollToTarget(target: ScrollTarget, isAnimated: boolean): void {
     const offset = list.getTargetOffset(target);
-    if (isSameOffset(offset, list.getOffset())) {
+    const isAnimating = state.status === 'seeking' && state.isAnimated;
+    if (!isAnimating && isSameOffset(offset, list.getOffset())) {
       state = { status: 'settled', target, offset, isAnimated: false };
     } else {
       state = { status: 'seeking', target, offset, isAnimated };
@@ -53,6 +56,10 @@ export function createScrollController(list: ScrollableList): ScrollController {
     // Repeating the command would restart a running animation.
     if (state.isAnimated && isSameOffset(state.offset, list.getTargetOffset(state.target))) return;
     scrollToTarget(state.target, state.isAnimated);
+  }
+
+  function cancelAnimation(): void {
+    if (state.status === 'seeking') state = { ...state, isAnimated: false };
   }
 
   function releaseTarget(): void {
@@ -74,6 +81,7 @@ export function createScrollController(list: ScrollableList): ScrollController {
   return {
     scrollToTarget,
     correctOffset,
+    cancelAnimation,
     hasTarget: () => state.status !== 'idle',
     releaseTarget,
     attributeScroll,

@@ -76,3 +76,23 @@ test('correctOffset does nothing after the user has scrolled', () => {
 
   expect(list.scrollToOffset).toHaveBeenCalledTimes(1);
 });
+
+test('correctOffset completes a cancelled animation with a jump', () => {
+  const { list, controller, emitScroll } = startScroll(true);
+  emitScroll(500);
+  controller.cancelAnimation();
+
+  controller.correctOffset();
+
+  expect(list.scrollToOffset).toHaveBeenLastCalledWith(2000, false);
+});
+
+test("an animation that passes a new target is still the app's", () => {
+  const { list, controller, emitScroll } = startScroll(true);
+  emitScroll(500);
+  list.targetOffset = 500;
+
+  controller.scrollToTarget(TARGET, true);
+
+  expect(emitScroll(560)).toBe('app');
+});
