@@ -71,6 +71,11 @@ module.exports = defineConfig([
     files: [...LAYERS, ...LEAVES].map((directory) => `${directory}/**/*.{ts,tsx}`),
     rules: { 'no-restricted-properties': ['error', HERMES_INTL] },
   },
+  {
+    files: ['{app,components,contexts,hooks}/**'],
+    // Reports syntax that makes React Compiler skip a function, and so its memoization.
+    rules: { 'react-hooks/todo': 'error' },
+  },
   restrictImports('index.tsx', TOOLING),
   ...LAYERS.map(restrictLayerImports),
   ...LEAVES.map((leaf) => restrictImports(`${leaf}/**/*.ts`, [...LAYERS, ...TOOLING])),

@@ -58,10 +58,6 @@ export function useReaderScroll(
     [settings, tracker, list],
   );
 
-  function scrollToCouplet(index: number): void {
-    revealCouplet(index, footerHeight.getState(), contextHeight);
-  }
-
   function revealCouplet(index: number, coveredHeight: number, topMargin?: number): void {
     const geometry = list.getGeometry();
     const target = getRevealTarget(
@@ -72,6 +68,10 @@ export function useReaderScroll(
     );
     tracker.setCoupletIndex(index);
     list.scrollToTarget(target, isAnimated);
+  }
+
+  function scrollToCouplet(index: number): void {
+    revealCouplet(index, footerHeight.getState(), contextHeight);
   }
 
   function revealVerses(coveredHeight: number): void {
