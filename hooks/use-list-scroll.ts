@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type RefCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { getTargetOffset, type ListGeometry, type RowBounds } from '@/lib/scrolling/list-geometry';
+import {
+  clampOffset,
+  getTargetOffset,
+  type ListGeometry,
+  type RowBounds,
+} from '@/lib/scrolling/list-geometry';
 import { createScrollController, type ScrollTarget } from '@/lib/scrolling/scroll-controller';
 
 /** `user` is a scroll by the user. `app` is any other scroll, or a layout change. */
@@ -35,6 +40,8 @@ export function useListScroll<Item>(initialTarget: ScrollTarget | null): ListScr
 
 function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<Item> {
   const listeners = new Set<ListListener>();
+  /** FlashList scrolls to each of these again from a timer, even after rows were measured. */
+  const initialOffsets = new Set<number>();
   let list: FlashListRef<Item> | null = null;
   let offset = 0;
   let viewportHeight = 0;
@@ -43,6 +50,8 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
 
   const controller = createScrollController({
     getOffset: () => offset,
+    listInitialOffsets: () =>
+      Array.from(initialOffsets, (initialOffset) => clampOffset(getGeometry(), initialOffset)),
     getTargetOffset: (target) => getTargetOffset(getGeometry(), target),
     scrollToOffset: (nextOffset, animated) =>
       list?.scrollToOffset({ offset: nextOffset, animated }),
@@ -94,7 +103,11 @@ function createListScroll<Item>(initialTarget: ScrollTarget | null): ListScroll<
         controller.cancelAnimation();
         handleChange('app');
       },
-      onCommitLayoutEffect: () => handleChange('app'),
+      onCommitLayoutEffect: () => {
+        if (initialTarget)
+          initialOffsets.add(getRowBounds(initialTarget.index).top - initialTarget.topMargin);
+        handleChange('app');
+      },
       onScrollBeginDrag: () => {
         Keyboard.dismiss();
         controller.releaseTarget();

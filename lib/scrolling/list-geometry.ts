@@ -16,7 +16,10 @@ export interface ListGeometry {
 }
 
 export function getTargetOffset(geometry: ListGeometry, target: ScrollTarget): number {
-  const offset = geometry.getRowBounds(target.index).top - target.topMargin;
+  return clampOffset(geometry, geometry.getRowBounds(target.index).top - target.topMargin);
+}
+
+export function clampOffset(geometry: ListGeometry, offset: number): number {
   return Math.max(0, Math.min(offset, geometry.maxOffset));
 }
 

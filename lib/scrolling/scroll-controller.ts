@@ -9,6 +9,8 @@ export interface ScrollTarget {
 
 export interface ScrollableList {
   getOffset(): number;
+  /** Returns the offsets to which the list scrolls by itself while it opens. */
+  listInitialOffsets(): number[];
   /** Returns the reachable offset nearest to `target`. It changes as rows are measured. */
   getTargetOffset(target: ScrollTarget): number;
   scrollToOffset(offset: number, isAnimated: boolean): void;
@@ -66,12 +68,20 @@ export function createScrollController(list: ScrollableList): ScrollController {
     state = { status: 'idle' };
   }
 
+  function isAtInitialOffset(): boolean {
+    return list.listInitialOffsets().some((offset) => isSameOffset(offset, list.getOffset()));
+  }
+
   function attributeScroll(): 'user' | 'app' {
     if (state.status === 'idle') return 'user';
     const offset = list.getTargetOffset(state.target);
     if (isSameOffset(offset, list.getOffset())) {
       state = { ...state, status: 'settled', offset, isAnimated: false };
-    } else if (state.status === 'settled' && isSameOffset(offset, state.offset)) {
+    } else if (
+      state.status === 'settled' &&
+      isSameOffset(offset, state.offset) &&
+      !isAtInitialOffset()
+    ) {
       releaseTarget();
       return 'user';
     }

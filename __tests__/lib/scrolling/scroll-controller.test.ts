@@ -6,6 +6,7 @@ function startScroll(isAnimated = false) {
   const list = { offset: 0, targetOffset: 2000, scrollToOffset: jest.fn() };
   const controller = createScrollController({
     getOffset: () => list.offset,
+    listInitialOffsets: () => [1800],
     getTargetOffset: () => list.targetOffset,
     scrollToOffset: list.scrollToOffset,
   });
@@ -95,4 +96,11 @@ test("an animation that passes a new target is still the app's", () => {
   controller.scrollToTarget(TARGET, true);
 
   expect(emitScroll(560)).toBe('app');
+});
+
+test("the list's late scroll to an initial offset is the app's", () => {
+  const { emitScroll } = startScroll();
+  emitScroll(2000);
+
+  expect(emitScroll(1800)).toBe('app');
 });
