@@ -3,6 +3,7 @@ import { createSettings } from '@/__tests__/support/stored-data';
 import { getButton, getCoupletRow } from '@/e2e/support/app';
 import { longestPoem } from '@/e2e/support/book';
 import { readStoredIndex, resumePoem } from '@/e2e/support/reader';
+import { formatCoupletNumber } from '@/lib/book/book-labels';
 import { t } from '@/locales/i18n';
 
 const nastaliq = { verseFont: 3, meaningFont: 3, fontSize: 28 } as const;
@@ -35,8 +36,9 @@ for (const { name, width, height, fontScale, showMeanings } of LAYOUTS) {
     });
 
     for (let index = 1; index < longestPoem.coupletIds.length; index += 1) {
-      await getCoupletRow(page, index - 1).tap({ position: { x: 20, y: 24 } });
+      await getCoupletRow(page, index - 1).dispatchEvent('click', { clientX: 20, clientY: 100 });
       await getButton(page, t('reader.nextCouplet')).press('Enter');
+      await expect(page.getByRole('dialog')).toHaveAccessibleName(formatCoupletNumber(index));
       await getButton(page, t('common.back')).tap();
       await getButton(page, t('home.continueReading')).tap();
 
